@@ -1,0 +1,12 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  echo5-server: true
+  strict-server: true
+  client: true
+  embedded-spec: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
