@@ -1,14 +1,3 @@
-// These operations do not exchange JSON through fetch, or are for operators only.
-const EXCLUDED_OPERATIONS = [
-  'createScan',
-  'exportAccount',
-  'getLiveness',
-  'getMedia',
-  'getReadiness',
-  'openFeedSocket',
-  'uploadMedia',
-];
-
 /** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
 module.exports = {
   schemaFile: './server/api/openapi.yaml',
@@ -16,6 +5,4 @@ module.exports = {
   apiImport: 'baseApi',
   outputFile: './services/api/generated.ts',
   exportName: 'generatedApi',
-  filterEndpoints: operationName => !EXCLUDED_OPERATIONS.includes(operationName),
-  exportAllSchemas: true,
 };

@@ -1,6 +1,12 @@
 import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
+    getLiveness: build.query<GetLivenessApiResponse, GetLivenessApiArg>({
+      query: () => ({ url: `/healthz` }),
+    }),
+    getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+      query: () => ({ url: `/readyz` }),
+    }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
       query: queryArg => ({
         url: `/auth/signup`,
@@ -63,6 +69,26 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    exportAccount: build.query<ExportAccountApiResponse, ExportAccountApiArg>({
+      query: () => ({ url: `/export` }),
+    }),
+    uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+      query: queryArg => ({
+        url: `/media`,
+        method: 'POST',
+        body: queryArg.mediaUpload,
+      }),
+    }),
+    getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
+      query: queryArg => ({ url: `/media/${queryArg.key}` }),
+    }),
+    createScan: build.mutation<CreateScanApiResponse, CreateScanApiArg>({
+      query: queryArg => ({
+        url: `/scans`,
+        method: 'POST',
+        body: queryArg.scanUpload,
+      }),
+    }),
     listCoffeeMatches: build.query<ListCoffeeMatchesApiResponse, ListCoffeeMatchesApiArg>({
       query: queryArg => ({
         url: `/matches`,
@@ -94,6 +120,9 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
         body: queryArg.feedChangesRequest,
       }),
+    }),
+    openFeedSocket: build.query<OpenFeedSocketApiResponse, OpenFeedSocketApiArg>({
+      query: () => ({ url: `/feed/socket` }),
     }),
     listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
       query: queryArg => ({
@@ -268,6 +297,10 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type GetLivenessApiResponse = unknown;
+export type GetLivenessApiArg = void;
+export type GetReadinessApiResponse = unknown;
+export type GetReadinessApiArg = void;
 export type SignUpApiResponse = /** status 200 OK */ Session;
 export type SignUpApiArg = {
   credentials: Credentials;
@@ -302,6 +335,20 @@ export type GetHandleAvailabilityApiResponse = /** status 200 OK */ HandleAvaila
 export type GetHandleAvailabilityApiArg = {
   handle: string;
 };
+export type ExportAccountApiResponse = /** status 200 OK */ AccountExport;
+export type ExportAccountApiArg = void;
+export type UploadMediaApiResponse = /** status 200 OK */ Photo;
+export type UploadMediaApiArg = {
+  mediaUpload: MediaUpload;
+};
+export type GetMediaApiResponse = /** status 200 OK */ Blob;
+export type GetMediaApiArg = {
+  key: string;
+};
+export type CreateScanApiResponse = /** status 200 OK */ ScanResult;
+export type CreateScanApiArg = {
+  scanUpload: ScanUpload;
+};
 export type ListCoffeeMatchesApiResponse = /** status 200 OK */ CoffeeList;
 export type ListCoffeeMatchesApiArg = {
   roaster?: string;
@@ -321,6 +368,8 @@ export type GetFeedChangesApiResponse = /** status 200 OK */ FeedChanges;
 export type GetFeedChangesApiArg = {
   feedChangesRequest: FeedChangesRequest;
 };
+export type OpenFeedSocketApiResponse = unknown;
+export type OpenFeedSocketApiArg = void;
 export type ListPostsApiResponse = /** status 200 OK */ PostList;
 export type ListPostsApiArg = {
   ids: string[];
@@ -442,25 +491,6 @@ export type DeleteCollectionApiResponse = unknown;
 export type DeleteCollectionApiArg = {
   id: string;
 };
-export type Role = 'user' | 'curator';
-export type Visibility = 'private' | 'public';
-export type User = {
-  id: string;
-  email: string;
-  handle: string | null;
-  displayName: string | null;
-  avatarKey: string | null;
-  role: Role;
-  defaultVisibility: Visibility;
-  hasPassword: boolean;
-  createdAt: string;
-};
-export type Session = {
-  token: string;
-  user: User;
-  /** True when this code sign-in cleared an unverified account's password. */
-  passwordCleared: boolean;
-};
 export type ErrorCode =
   | 'invalid_request'
   | 'validation_failed'
@@ -494,6 +524,25 @@ export type ErrorBody = {
   message: string;
   fields?: FieldError[];
 };
+export type Role = 'user' | 'curator';
+export type Visibility = 'private' | 'public';
+export type User = {
+  id: string;
+  email: string;
+  handle: string | null;
+  displayName: string | null;
+  avatarKey: string | null;
+  role: Role;
+  defaultVisibility: Visibility;
+  hasPassword: boolean;
+  createdAt: string;
+};
+export type Session = {
+  token: string;
+  user: User;
+  /** True when this code sign-in cleared an unverified account's password. */
+  passwordCleared: boolean;
+};
 export type Credentials = {
   email: string;
   /** At least 8 characters and at most 72 bytes. */
@@ -525,23 +574,6 @@ export type HandleAvailability = {
 };
 export type Process = 'washed' | 'natural' | 'honey' | 'anaerobic' | 'other';
 export type RoastLevel = 'light' | 'medium' | 'dark';
-export type Coffee = {
-  id: string;
-  roasterId: string;
-  roasterName: string;
-  beanName: string;
-  originCountry: string | null;
-  originRegion: string | null;
-  process: Process | null;
-  roastLevel: RoastLevel | null;
-};
-export type RatedCoffee = Coffee & {
-  publicBrewCount: number;
-  averageRating: number | null;
-};
-export type CoffeeList = {
-  coffees: RatedCoffee[];
-};
 export type Bag = {
   id: string;
   version: number;
@@ -580,6 +612,102 @@ export type Brew = {
   notes: string | null;
   photoKey: string | null;
   visibility: Visibility;
+};
+export type ExportedBrew = Brew & {
+  roasterName: string;
+  beanName: string;
+};
+export type PostType = 'experience' | 'preview' | 'discussion';
+export type PostStatus = 'visible' | 'hidden' | 'deleted';
+export type ExportedPost = {
+  id: string;
+  type: PostType;
+  text: string;
+  brewId: string | null;
+  coffeeId: string | null;
+  photoKey: string | null;
+  likeCount: number;
+  commentCount: number;
+  status: PostStatus;
+  createdAt: string;
+};
+export type ExportedComment = {
+  id: string;
+  postId: string;
+  text: string;
+  createdAt: string;
+};
+export type AccountExport = {
+  formatVersion: number;
+  exportedAt: string;
+  profile: User;
+  bags: Bag[];
+  brews: ExportedBrew[];
+  posts: ExportedPost[];
+  comments: ExportedComment[];
+};
+export type Photo = {
+  key: string;
+  width: number;
+  height: number;
+};
+export type MediaUpload = {
+  image: Blob;
+};
+export type ScanFieldConfidence = {
+  roaster: number;
+  beanName: number;
+  originCountry: number;
+  originRegion: number;
+  process: number;
+  roastLevel: number;
+  roastDate: number;
+  weightG: number;
+};
+export type ScanAlternatives = {
+  roaster: string[];
+  beanName: string[];
+};
+export type ScanResult = {
+  roaster: string | null;
+  beanName: string | null;
+  originCountry: string | null;
+  originRegion: string | null;
+  process: Process | null;
+  roastLevel: RoastLevel | null;
+  roastDate: string | null;
+  weightG: number | null;
+  /** The mean confidence of the filled fields. */
+  confidence: number;
+  fieldConfidence: ScanFieldConfidence;
+  alternatives: ScanAlternatives;
+  /** False when the photo holds no label text. */
+  hasText: boolean;
+  /** The stored photo's media key, which a bag can attach. */
+  imageKey: string;
+};
+export type ScanUpload = {
+  image: Blob;
+  barcode?: string;
+  /** A BCP 47 tag that resolves ambiguous dates. They are day-first without it. */
+  locale?: string;
+};
+export type Coffee = {
+  id: string;
+  roasterId: string;
+  roasterName: string;
+  beanName: string;
+  originCountry: string | null;
+  originRegion: string | null;
+  process: Process | null;
+  roastLevel: RoastLevel | null;
+};
+export type RatedCoffee = Coffee & {
+  publicBrewCount: number;
+  averageRating: number | null;
+};
+export type CoffeeList = {
+  coffees: RatedCoffee[];
 };
 export type SyncRejection = {
   id: string;
@@ -646,7 +774,6 @@ export type UserSummary = {
   displayName: string;
   avatarKey: string | null;
 };
-export type PostType = 'experience' | 'preview' | 'discussion';
 export type PublicBrew = {
   id: string;
   coffee: Coffee;
@@ -660,12 +787,6 @@ export type PublicBrew = {
   rating: number | null;
   tags: string[];
 };
-export type Photo = {
-  key: string;
-  width: number;
-  height: number;
-};
-export type PostStatus = 'visible' | 'hidden' | 'deleted';
 export type HiddenReason = 'under_review' | 'moderated' | 'withdrawn';
 export type Post = {
   id: string;
@@ -701,6 +822,11 @@ export type FeedChangesRequest = {
   since: string;
   /** Up to 1,000 posts that the client holds. */
   postIds: string[];
+};
+export type FeedEventType = 'ready' | 'post:new' | 'post:hidden' | 'post:deleted';
+export type FeedEvent = {
+  type: FeedEventType;
+  postId?: string;
 };
 export type PostList = {
   posts: Post[];
