@@ -1,0 +1,71 @@
+import type { Process, RoastLevel } from '../services/api/generated';
+import { buildNameKey } from './names';
+import type { BagFields, BagRecord } from './records';
+
+export const PROCESSES = [
+  'washed',
+  'natural',
+  'honey',
+  'anaerobic',
+  'other',
+] as const satisfies Process[];
+
+export const PROCESS_LABELS: Record<Process, string> = {
+  washed: 'Washed',
+  natural: 'Natural',
+  honey: 'Honey',
+  anaerobic: 'Anaerobic',
+  other: 'Other',
+};
+
+export const ROAST_LEVELS = ['light', 'medium', 'dark'] as const satisfies RoastLevel[];
+
+export const ROAST_LEVEL_LABELS: Record<RoastLevel, string> = {
+  light: 'Light',
+  medium: 'Medium',
+  dark: 'Dark',
+};
+
+export type CoffeeNames = Pick<BagFields, 'roasterName' | 'beanName'>;
+
+/** The fields that a bag shares with a catalog coffee. */
+export type CoffeeFields = CoffeeNames &
+  Pick<BagFields, 'originCountry' | 'originRegion' | 'process' | 'roastLevel'>;
+
+export function isBagOpen(bag: BagFields): boolean {
+  return bag.finishedAt === null;
+}
+
+/** Equal for all bags of one coffee. Unlike `coffeeId`, it is available before the first sync. */
+export function buildCoffeeKey({ roasterName, beanName }: CoffeeNames): string {
+  return `${buildNameKey(roasterName)}\n${buildNameKey(beanName)}`;
+}
+
+/** Returns the first open bag of `coffee` in `bags`. */
+export function findOpenBag(
+  bags: readonly BagRecord[],
+  coffee: CoffeeNames,
+): BagRecord | undefined {
+  const coffeeKey = buildCoffeeKey(coffee);
+  return bags.find(bag => isBagOpen(bag) && buildCoffeeKey(bag) === coffeeKey);
+}
+
+/** Returns the fields of a new open bag of `coffee`. */
+export function buildBagFields(id: string, coffee: CoffeeFields): BagFields {
+  return {
+    id,
+    roasterName: coffee.roasterName,
+    beanName: coffee.beanName,
+    originCountry: coffee.originCountry,
+    originRegion: coffee.originRegion,
+    process: coffee.process,
+    roastLevel: coffee.roastLevel,
+    barcode: null,
+    roastDate: null,
+    weightG: null,
+    weightAdjustmentG: 0,
+    finishedAt: null,
+    photoKey: null,
+    localPhoto: null,
+  };
+}

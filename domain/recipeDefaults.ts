@@ -1,0 +1,38 @@
+import type { BrewMethod } from '../services/api/generated';
+import type { Recipe } from './brew';
+import type { BrewRecord } from './records';
+
+const DEFAULT_METHOD: BrewMethod = 'pour_over';
+
+/** Grind is null because a setting is specific to one grinder. */
+const STARTING_RECIPES: Record<BrewMethod, Recipe> = {
+  pour_over: { doseG: 15, waterG: 250, grind: null, tempC: 94 },
+  espresso: { doseG: 18, waterG: 36, grind: null, tempC: 93 },
+  aeropress: { doseG: 15, waterG: 220, grind: null, tempC: 90 },
+  french_press: { doseG: 30, waterG: 500, grind: null, tempC: 95 },
+  moka: { doseG: 15, waterG: 150, grind: null, tempC: null },
+  cold_brew: { doseG: 75, waterG: 1000, grind: null, tempC: null },
+  other: { doseG: 15, waterG: 250, grind: null, tempC: null },
+};
+
+/** Returns the bag's last method, else the user's last method. `brews` is ordered newest first. */
+export function getDefaultMethod(brews: readonly BrewRecord[], bagId: string | null): BrewMethod {
+  const lastBrew = brews.find(brew => brew.bagId === bagId) ?? brews[0];
+  return lastBrew?.method ?? DEFAULT_METHOD;
+}
+
+/**
+ * Returns the last recipe of the bag and method, else the last recipe of the method, else a
+ * starting recipe. `brews` is ordered newest first.
+ */
+export function getDefaultRecipe(
+  brews: readonly BrewRecord[],
+  bagId: string | null,
+  method: BrewMethod,
+): Recipe {
+  const { doseG, waterG, grind, tempC } =
+    brews.find(brew => brew.bagId === bagId && brew.method === method) ??
+    brews.find(brew => brew.method === method) ??
+    STARTING_RECIPES[method];
+  return { doseG, waterG, grind, tempC };
+}

@@ -1,0 +1,48 @@
+import { METHOD_LABELS, type BrewParameters } from './brew';
+import { formatDuration } from './duration';
+import { formatDecimal } from './numbers';
+import { formatRatio } from './ratio';
+import { joinDetails } from './text';
+
+// Each formatter maps a missing value to null, which joinDetails omits.
+
+export function formatGrams(weightG: number | null): string | null {
+  return weightG === null ? null : `${formatDecimal(weightG)} g`;
+}
+
+function formatTemperature(tempC: number | null): string | null {
+  return tempC === null ? null : `${tempC} °C`;
+}
+
+export function formatBrewTime(timeSec: number | null): string | null {
+  return timeSec === null ? null : formatDuration(timeSec);
+}
+
+/** Prefixes a bare setting such as `12`, which is unclear among other numbers. */
+export function formatGrind(grind: string | null): string | null {
+  return grind !== null && /^[\d.,]+$/.test(grind) ? `grind ${grind}` : grind;
+}
+
+function formatEspressoSummary(brew: BrewParameters): string | null {
+  if (brew.method !== 'espresso' || brew.doseG === null || brew.waterG === null) {
+    return null;
+  }
+  const weights = `${formatDecimal(brew.doseG)} → ${formatGrams(brew.waterG)}`;
+  return joinDetails([METHOD_LABELS.espresso, weights, formatBrewTime(brew.timeSec)]);
+}
+
+/** Formats `Pour over · 18 g · 1:15.6` or `Espresso · 18 → 38 g · 28 s`. */
+export function formatBrewSummary(brew: BrewParameters): string {
+  return (
+    formatEspressoSummary(brew) ??
+    joinDetails([METHOD_LABELS[brew.method], formatGrams(brew.doseG), formatRatio(brew)])
+  );
+}
+
+/** Formats `Pour over · 1:15.6 · 94 °C`: the values that apply to another user's equipment. */
+export function formatSharedRecipe(brew: BrewParameters): string {
+  return (
+    formatEspressoSummary(brew) ??
+    joinDetails([METHOD_LABELS[brew.method], formatRatio(brew), formatTemperature(brew.tempC)])
+  );
+}

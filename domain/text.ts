@@ -1,0 +1,16 @@
+import { formatInteger } from './numbers';
+
+/** Returns the length that text limits apply to: code points after trimming. */
+export function countCodePoints(text: string): number {
+  return Array.from(text.trim()).length;
+}
+
+/** Formats `1 brew` or `1,204 brews`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the non-empty `details` with middle dots. */
+export function joinDetails(details: readonly (string | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
