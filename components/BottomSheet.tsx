@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ReactNativeModal } from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_GUTTER } from '../theme/layout';
+import { durationsMs } from '../theme/motion';
+import { Typography } from './Typography';
+
+interface BottomSheetProps {
+  visible: boolean;
+  onClose: () => void;
+  /** Called after the sheet has closed. Until then iOS cannot present another modal or a picker. */
+  onHidden?: () => void;
+  title?: string;
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  visible,
+  onClose,
+  onHidden,
+  title,
+  children,
+}: BottomSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <ReactNativeModal
+      isVisible={visible}
+      onBackButtonPress={onClose}
+      // onModalHide runs in the commit that removes the native modal, one frame before it is gone.
+      onModalHide={() => requestAnimationFrame(() => onHidden?.())}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={durationsMs.medium}
+      animationOutTiming={durationsMs.medium}
+      backdropTransitionOutTiming={durationsMs.medium}
+      backdropOpacity={0.6}
+      deviceHeight={frame.height}
+      customBackdrop={
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          className="flex-1 bg-black"
+        />
+      }
+      useNativeDriver
+      statusBarTranslucent
+      style={{ margin: 0, paddingTop: insets.top + SCREEN_GUTTER }}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: 'flex-end' }}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          className="shrink rounded-t-sheet bg-background"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="mb-4 mt-2.5 h-1 w-10 self-center rounded-full bg-border" />
+          {title !== undefined && (
+            <Typography role="heading" variant="title" className="px-gutter pb-3">
+              {title}
+            </Typography>
+          )}
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-3 px-gutter pb-4"
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </ReactNativeModal>
+  );
+}

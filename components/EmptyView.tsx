@@ -1,0 +1,66 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Typography } from './Typography';
+
+const iconVariants = {
+  neutral: { className: 'bg-surface-muted', tone: 'textMuted' },
+  accent: { className: 'bg-accent-muted', tone: 'accent' },
+} as const;
+
+interface EmptyViewProps {
+  icon?: LucideIcon;
+  iconVariant?: keyof typeof iconVariants;
+  illustration?: ReactNode;
+  title: string;
+  message?: string;
+  /** Takes only the height it needs, for use above other content. */
+  compact?: boolean;
+  /** Buttons that offer the next step. */
+  children?: ReactNode;
+}
+
+export function EmptyView({
+  icon,
+  iconVariant = 'neutral',
+  illustration,
+  title,
+  message,
+  compact = false,
+  children,
+}: EmptyViewProps): ReactElement {
+  return (
+    <View
+      className={clsx(
+        'items-center justify-center px-gutter',
+        compact ? 'gap-2 py-4' : 'grow gap-5 py-8',
+      )}
+    >
+      {illustration}
+      {icon && (
+        <View
+          className={clsx(
+            'rounded-full',
+            compact ? 'p-[18px]' : 'p-9',
+            iconVariants[iconVariant].className,
+          )}
+        >
+          <Icon icon={icon} size={compact ? 28 : 52} tone={iconVariants[iconVariant].tone} />
+        </View>
+      )}
+      <View className="w-full max-w-80 gap-2">
+        <Typography role="heading" variant="title" className="text-center">
+          {title}
+        </Typography>
+        {message !== undefined && (
+          <Typography tone="textMuted" className="text-center">
+            {message}
+          </Typography>
+        )}
+      </View>
+      {children ? <View className="w-full max-w-80 gap-3">{children}</View> : null}
+    </View>
+  );
+}

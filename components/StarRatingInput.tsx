@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { usePlatform } from '../platform/PlatformProvider';
+import { STAR_POSITIONS, StarGlyph } from './StarGlyph';
+import { formatStarLabel } from './StarRating';
+
+const HALF_STAR = 0.5;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface StarRatingInputProps {
+  value: number | null;
+  onChange: (rating: number) => void;
+  size?: number;
+}
+
+/** The left half of a star selects a half step. Screen readers adjust the row as one slider. */
+export function StarRatingInput({
+  value,
+  onChange,
+  size = 34,
+}: StarRatingInputProps): ReactElement {
+  const { haptics } = usePlatform();
+  const currentRating = value ?? 0;
+
+  function selectRating(rating: number): void {
+    haptics.playEffect('selection');
+    onChange(Math.min(Math.max(rating, HALF_STAR), STAR_POSITIONS.length));
+  }
+
+  function adjustRating({ nativeEvent }: AccessibilityActionEvent): void {
+    selectRating(currentRating + (nativeEvent.actionName === 'increment' ? HALF_STAR : -HALF_STAR));
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label="Rating"
+      aria-valuetext={value === null ? 'Not rated' : formatStarLabel(value)}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={adjustRating}
+      className="shrink flex-row"
+    >
+      {STAR_POSITIONS.map(position => (
+        <View
+          key={position}
+          className="min-h-11 shrink items-center justify-center"
+          style={{ width: size + 10 }}
+        >
+          <StarGlyph position={position} rating={currentRating} size={size} />
+          <View className="absolute inset-0 flex-row overflow-hidden rounded-full">
+            {[position - HALF_STAR, position].map(rating => (
+              <Pressable
+                key={rating}
+                testID={`rating-${rating}`}
+                accessible={false}
+                onPress={() => selectRating(rating)}
+                className="flex-1 active:bg-rating/20"
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { useColors } from '../theme/useColors';
+
+// Large styles grow less with the system text size, as the platforms' own titles do.
+const variants = {
+  timer: { className: 'font-serif-bold text-timer', maxScale: 1.1 },
+  display: { className: 'font-serif-bold text-display', maxScale: 1.3 },
+  figure: { className: 'font-serif-bold text-figure', maxScale: 1.3 },
+  title: { className: 'font-serif-bold text-title', maxScale: 1.5 },
+  heading: { className: 'font-serif text-heading', maxScale: 1.8 },
+  button: { className: 'font-sans-bold text-button', maxScale: 1.6 },
+  input: { className: 'font-sans-medium text-button', maxScale: 1.6 },
+  body: { className: 'font-sans text-body', maxScale: 2 },
+  bodyStrong: { className: 'font-sans-semibold text-body', maxScale: 2 },
+  caption: { className: 'font-sans text-caption', maxScale: 2 },
+  captionStrong: { className: 'font-sans-semibold text-caption', maxScale: 2 },
+  label: { className: 'font-sans text-label', maxScale: 2 },
+  labelStrong: { className: 'font-sans-semibold text-label', maxScale: 2 },
+  tab: { className: 'font-sans-semibold text-overline', maxScale: 1.2 },
+  overline: { className: 'font-sans-bold text-overline uppercase tracking-[1px]', maxScale: 2 },
+};
+
+interface TypographyProps extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: ColorName;
+}
+
+export function Typography({
+  variant = 'body',
+  tone = 'text',
+  className,
+  style,
+  ...textProps
+}: TypographyProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      className={clsx(variants[variant].className, className)}
+      style={[{ color: colors[tone] }, style]}
+      maxFontSizeMultiplier={variants[variant].maxScale}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { CoffeeNames } from '../../theme/bagDesign';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
+import { CoffeeTile } from './CoffeeTile';
+
+interface CoffeeRowProps {
+  coffee: CoffeeNames;
+  subtitle?: string;
+  detail?: string;
+  leading?: ReactNode;
+  /** Rendered outside the pressable area, so it may hold its own buttons. */
+  trailing?: ReactNode;
+  tileSize?: number;
+  onPress?: () => void;
+  className?: string;
+  'aria-label'?: string;
+}
+
+export function CoffeeRow({
+  coffee,
+  subtitle = coffee.roasterName,
+  detail,
+  leading,
+  trailing,
+  tileSize,
+  onPress,
+  className,
+  'aria-label': ariaLabel,
+}: CoffeeRowProps): ReactElement {
+  const summary = (
+    <View className="flex-row items-center gap-3">
+      {leading}
+      <CoffeeTile coffee={coffee} size={tileSize} />
+      <View className="flex-1">
+        <Typography variant="heading" numberOfLines={2}>
+          {coffee.beanName}
+        </Typography>
+        <Typography variant="caption" tone="textMuted" numberOfLines={2}>
+          {subtitle}
+        </Typography>
+        {detail !== undefined && (
+          <Typography variant="caption" tone="textMuted" numberOfLines={2}>
+            {detail}
+          </Typography>
+        )}
+      </View>
+    </View>
+  );
+  return (
+    <View className={clsx('flex-row items-center gap-2', className)}>
+      <View className="flex-1">
+        {onPress ? (
+          <Touchable aria-label={ariaLabel} onPress={() => onPress()} className="justify-center">
+            {summary}
+          </Touchable>
+        ) : (
+          summary
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
