@@ -1,7 +1,7 @@
-import { format } from 'date-fns/format';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { formatDate, formatTimeOfDay } from '../domain/dates';
 import type { DateTimePickerProps } from '../platform/dateTimePicker';
 import { usePlatform } from '../platform/PlatformProvider';
 import type { FieldProps } from './FieldFrame';
@@ -48,7 +48,7 @@ export function DateField({
       <View className="flex-row gap-2">
         <SelectField
           {...fieldProps}
-          value={value && format(value, 'd MMM yyyy')}
+          value={value && formatDate(value.toISOString())}
           trailing={clearButton ?? trailing}
           onPress={() => setPicker({ mode: 'date', value: value ?? new Date() })}
           className="flex-[3]"
@@ -56,7 +56,7 @@ export function DateField({
         {mode === 'datetime' && (
           <SelectField
             label="At"
-            value={value && format(value, 'H:mm')}
+            value={value && formatTimeOfDay(value.toISOString())}
             onPress={() => setPicker({ mode: 'time', value: value ?? new Date() })}
             className="flex-[2]"
           />

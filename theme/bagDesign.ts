@@ -1,7 +1,4 @@
-export interface CoffeeNames {
-  roasterName: string;
-  beanName: string;
-}
+import type { CoffeeNames } from '../domain/bag';
 
 export interface BagPalette {
   base: string;

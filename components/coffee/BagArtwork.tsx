@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
-import { getBagDesign, type CoffeeNames } from '../../theme/bagDesign';
+import type { CoffeeNames } from '../../domain/bag';
+import { getBagDesign } from '../../theme/bagDesign';
 import { BAG_HEIGHT, BAG_WIDTH, BagShape } from './BagShape';
 
 interface BagArtworkProps {

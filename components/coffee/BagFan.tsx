@@ -2,7 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
-import { bagPalettes, getBagDesign, type BagDesign, type CoffeeNames } from '../../theme/bagDesign';
+import type { CoffeeNames } from '../../domain/bag';
+import { bagPalettes, getBagDesign, type BagDesign } from '../../theme/bagDesign';
 import { BagShape } from './BagShape';
 
 const FAN_WIDTH = 190;

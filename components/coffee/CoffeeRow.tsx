@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import type { CoffeeNames } from '../../theme/bagDesign';
+import { View, type PressableProps } from 'react-native';
+import type { CoffeeNames } from '../../domain/bag';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 import { CoffeeTile } from './CoffeeTile';
@@ -15,6 +15,8 @@ interface CoffeeRowProps {
   trailing?: ReactNode;
   tileSize?: number;
   onPress?: () => void;
+  /** Further props of the pressable area, such as `onLongPress`. */
+  pressableProps?: PressableProps;
   className?: string;
   'aria-label'?: string;
 }
@@ -27,6 +29,7 @@ export function CoffeeRow({
   trailing,
   tileSize,
   onPress,
+  pressableProps,
   className,
   'aria-label': ariaLabel,
 }: CoffeeRowProps): ReactElement {
@@ -53,7 +56,12 @@ export function CoffeeRow({
     <View className={clsx('flex-row items-center gap-2', className)}>
       <View className="flex-1">
         {onPress ? (
-          <Touchable aria-label={ariaLabel} onPress={() => onPress()} className="justify-center">
+          <Touchable
+            {...pressableProps}
+            aria-label={ariaLabel}
+            onPress={() => onPress()}
+            className="justify-center"
+          >
             {summary}
           </Touchable>
         ) : (

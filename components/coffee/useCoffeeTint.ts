@@ -1,4 +1,5 @@
-import { getBagDesign, type CoffeeNames } from '../../theme/bagDesign';
+import type { CoffeeNames } from '../../domain/bag';
+import { getBagDesign } from '../../theme/bagDesign';
 import { useIsDark } from '../../theme/useColors';
 
 /** Returns the background color that matches the coffee's bag artwork. */

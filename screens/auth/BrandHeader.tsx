@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { BagFan } from '../../components/coffee/BagFan';
+import { HeroHeader } from '../../components/HeroHeader';
+import { Typography } from '../../components/Typography';
+
+const FAN_TO_WINDOW_HEIGHT_RATIO = 0.2;
+
+export function BrandHeader(): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <HeroHeader>
+      <View className="items-center px-gutter pb-6 pt-7">
+        <BagFan height={height * FAN_TO_WINDOW_HEIGHT_RATIO} />
+        <Typography role="heading" variant="display">
+          Peaberry
+        </Typography>
+        <Typography tone="textMuted" className="text-center">
+          Remember every good cup.
+        </Typography>
+      </View>
+    </HeroHeader>
+  );
+}

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { NavigationBar } from '../../components/NavigationBar';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TextButton } from '../../components/TextButton';
+import { useToast } from '../../components/ToastContext';
+import { newPasswordSchema } from '../../domain/account';
+import { useAccountUpdates } from '../../hooks/useAccountUpdates';
+import { useSession } from '../../hooks/useSession';
+import { FormIntro } from './FormIntro';
+import { newPasswordInputProps } from './inputPresets';
+import { SubmitError } from './SubmitError';
+import { useFormSubmit } from './useFormSubmit';
+
+export function NewPasswordScreen(): ReactElement {
+  const { user, skipNewPassword, signOut } = useSession();
+  const { setPassword } = useAccountUpdates();
+  const { showToast } = useToast();
+  const form = useForm({
+    resolver: zodResolver(newPasswordSchema),
+    defaultValues: { newPassword: '' },
+  });
+  const { submit, isSubmitting, submitError } = useFormSubmit(form, async values => {
+    await setPassword(values);
+    showToast({ message: 'Password saved' });
+  });
+  // The server requires currentPassword again 15 minutes after the code sign-in.
+  const isCodeExpired = submitError?.fields.some(({ field }) => field === 'currentPassword');
+
+  return (
+    <Screen header={<NavigationBar />}>
+      <FormIntro icon={KeyRound} title="Choose a new password">
+        {user?.hasPassword
+          ? 'Saving it signs you out on your other devices.'
+          : 'Your e-mail is confirmed. To be sure that only you can get in, we removed the earlier password.'}
+      </FormIntro>
+      <FormTextField
+        {...newPasswordInputProps}
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      {isCodeExpired ? (
+        <Notice
+          message="Your code has expired. Sign out and ask for a new one."
+          action={{ label: 'Sign out', onPress: () => void signOut() }}
+        />
+      ) : (
+        <SubmitError error={submitError} onRetry={submit} />
+      )}
+      <Button label="Save password" loading={isSubmitting} onPress={submit} />
+      <TextButton label="Not now" onPress={skipNewPassword} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { profileSchema } from '../../domain/account';
+import { useAccountUpdates } from '../../hooks/useAccountUpdates';
+import { useAvatarSelection } from '../../hooks/useAvatarSelection';
+import { useSession } from '../../hooks/useSession';
+import { AvatarPicker } from './AvatarPicker';
+import { HandleField } from './HandleField';
+import { SubmitError } from './SubmitError';
+import { useFormSubmit } from './useFormSubmit';
+
+interface ProfileFormProps {
+  submitLabel: string;
+  onSaved?: () => void;
+  /** Shown between the fields and the submit button. */
+  children?: ReactNode;
+}
+
+/** The form of both Profile setup and Edit profile. */
+export function ProfileForm({ submitLabel, onSaved, children }: ProfileFormProps): ReactElement {
+  const { user } = useSession();
+  const { updateUser } = useAccountUpdates();
+  const avatar = useAvatarSelection(user?.avatarKey ?? null);
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { displayName: user?.displayName ?? '', handle: user?.handle ?? '' },
+    mode: 'onTouched',
+  });
+  const displayName = useWatch({ control: form.control, name: 'displayName' });
+  const { submit, isSubmitting, submitError } = useFormSubmit(form, async names => {
+    // The API removes the avatar when avatarKey is the empty string.
+    const avatarKey = (await avatar.uploadPhoto()) ?? '';
+    await updateUser({ ...names, avatarKey });
+    onSaved?.();
+  });
+
+  return (
+    <>
+      <AvatarPicker name={displayName} selection={avatar} />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Display name"
+        autoCapitalize="words"
+        autoComplete="name"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('handle')}
+      />
+      <HandleField control={form.control} onSubmitEditing={submit} />
+      {children}
+      <SubmitError error={submitError} onRetry={submit} />
+      <Button label={submitLabel} loading={isSubmitting} onPress={submit} className="mt-1" />
+    </>
+  );
+}

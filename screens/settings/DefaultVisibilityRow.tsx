@@ -1,0 +1,75 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { ActionSheet } from '../../components/ActionSheet';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { ListRow } from '../../components/ListRow';
+import { BrewDisclosure } from '../../components/post/BrewDisclosure';
+import { useAccountUpdates } from '../../hooks/useAccountUpdates';
+import { useErrorToast } from '../useErrorToast';
+import type { Visibility } from '../../services/api/generated';
+
+const options = {
+  private: { label: 'Private', icon: Lock, description: 'Only you see a brew until you share it' },
+  public: { label: 'Public', icon: Globe, description: 'Every new brew appears on your profile' },
+};
+
+interface DefaultVisibilityRowProps {
+  visibility: Visibility;
+}
+
+export function DefaultVisibilityRow({ visibility }: DefaultVisibilityRowProps): ReactElement {
+  const { updateUser, isUpdatingUser } = useAccountUpdates();
+  const showErrorToast = useErrorToast();
+  const [openSheet, setOpenSheet] = useState<'options' | 'confirmation' | null>(null);
+
+  function saveVisibility(defaultVisibility: Visibility): void {
+    updateUser({ defaultVisibility }).catch((error: unknown) =>
+      showErrorToast(error, () => saveVisibility(defaultVisibility)),
+    );
+  }
+
+  function selectVisibility(selectedVisibility: Visibility): void {
+    if (selectedVisibility === visibility) {
+      return;
+    }
+    if (selectedVisibility === 'public') {
+      setOpenSheet('confirmation');
+    } else {
+      saveVisibility(selectedVisibility);
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={options[visibility].icon}
+        title="New brews are"
+        value={options[visibility].label}
+        loading={isUpdatingUser}
+        onPress={() => setOpenSheet('options')}
+      />
+      <ActionSheet
+        visible={openSheet === 'options'}
+        title="Who sees new brews?"
+        onClose={() => setOpenSheet(null)}
+        actions={(['private', 'public'] as const).map(option => ({
+          ...options[option],
+          selected: option === visibility,
+          onPress: () => selectVisibility(option),
+        }))}
+      />
+      <ConfirmationSheet
+        visible={openSheet === 'confirmation'}
+        title="Make new brews public?"
+        message="Every brew you log from now on, Quick Logs too, will appear on your profile. Brews you already logged don't change."
+        confirmLabel="Make new brews public"
+        cancelLabel="Keep them private"
+        onConfirm={() => saveVisibility('public')}
+        onClose={() => setOpenSheet(null)}
+      >
+        <BrewDisclosure />
+      </ConfirmationSheet>
+    </>
+  );
+}
