@@ -1,0 +1,12 @@
+import type { NetworkStatus } from '../../platform/networkStatus';
+
+export const networkStatus: NetworkStatus = {
+  subscribe: listener => {
+    const subscription = new AbortController();
+    const reportStatus = (): void => listener(navigator.onLine);
+    window.addEventListener('online', reportStatus, { signal: subscription.signal });
+    window.addEventListener('offline', reportStatus, { signal: subscription.signal });
+    reportStatus();
+    return () => subscription.abort();
+  },
+};

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports the class and stack of `error`. Messages can hold user content and are never sent. */
+  reportError: (error: unknown) => void;
+}
