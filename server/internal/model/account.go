@@ -35,10 +35,11 @@ type User struct {
 
 // Session is one sign-in. Deleting the row revokes its token.
 type Session struct {
-	ID        uuid.UUID
-	UserID    uuid.UUID
-	CreatedAt time.Time
-	ExpiresAt time.Time
+	ID              uuid.UUID
+	UserID          uuid.UUID
+	StartedWithCode bool
+	CreatedAt       time.Time
+	ExpiresAt       time.Time
 }
 
 // SignInCode is a request to sign in by e-mail. CodeHash is nil until the mail job runs.
@@ -47,16 +48,14 @@ type SignInCode struct {
 	Email        string
 	CodeHash     []byte
 	AttemptCount int
-	CreatedAt    time.Time
 	ExpiresAt    time.Time
-	ConsumedAt   *time.Time
 }
 
-// AuthFailure records a wrong password or code for an e-mail address.
-type AuthFailure struct {
+// RateLimitEvent records that Subject, a user or an address, performed a limited Action.
+type RateLimitEvent struct {
 	ID        int64
-	Email     string
-	Kind      string
+	Action    string
+	Subject   string
 	CreatedAt time.Time
 }
 

@@ -1,0 +1,125 @@
+// Package media validates, stores and serves photos.
+package media
+
+import (
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"image"
+	"os"
+	"path/filepath"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
+	"gorm.io/gorm"
+
+	"peaberry/internal/apperror"
+	"peaberry/internal/model"
+	"peaberry/internal/ratelimit"
+	"peaberry/internal/visibility"
+)
+
+const (
+	maxConcurrentDecodes = 2
+	directoryMode        = 0o750
+	fileMode             = 0o640
+)
+
+var uploadAction = ratelimit.Action{Name: "upload", Window: ratelimit.Window{Limit: 120, Duration: time.Hour}}
+
+// Service stores each photo as a media row and a file.
+type Service struct {
+	db        *gorm.DB
+	directory string
+	decodes   *semaphore.Weighted
+}
+
+// NewService returns a Service that keeps its files in directory, which it creates if needed.
+func NewService(db *gorm.DB, directory string) (*Service, error) {
+	if err := os.MkdirAll(directory, directoryMode); err != nil {
+		return nil, fmt.Errorf("create MEDIA_DIR: %w", err)
+	}
+	return &Service{db: db, directory: directory, decodes: semaphore.NewWeighted(maxConcurrentDecodes)}, nil
+}
+
+// Upload validates and stores a JPEG file, within the owner's upload limit.
+func (s *Service) Upload(ctx context.Context, ownerID uuid.UUID, data []byte) (model.Media, error) {
+	upload, err := ValidateJPEG(data)
+	if err != nil {
+		return model.Media{}, err
+	}
+	if err := uploadAction.Consume(s.db.WithContext(ctx), ownerID.String()); err != nil {
+		return model.Media{}, err
+	}
+	if err := s.decodes.Acquire(ctx, 1); err != nil {
+		return model.Media{}, fmt.Errorf("wait to decode image: %w", err)
+	}
+	defer s.decodes.Release(1)
+
+	photo, err := upload.Decode()
+	if err != nil {
+		return model.Media{}, err
+	}
+	return s.Save(ctx, ownerID, photo)
+}
+
+// Save stores a decoded photo under a random key, at most 1,600 px on its longer side.
+func (s *Service) Save(ctx context.Context, ownerID uuid.UUID, photo image.Image) (model.Media, error) {
+	photo = fitStoredSize(photo)
+	encoded, err := encodeJPEG(photo)
+	if err != nil {
+		return model.Media{}, err
+	}
+	record := model.Media{
+		Key:     strings.ToLower(rand.Text()),
+		OwnerID: ownerID,
+		Width:   photo.Bounds().Dx(),
+		Height:  photo.Bounds().Dy(),
+	}
+	// The row precedes the file, so the purge also finds a file that a crash left incomplete.
+	if err := s.db.WithContext(ctx).Create(&record).Error; err != nil {
+		return model.Media{}, fmt.Errorf("insert media of user %s: %w", ownerID, err)
+	}
+	if err := writeFile(s.buildPath(record.Key), encoded); err != nil {
+		return model.Media{}, fmt.Errorf("write media file: %w", err)
+	}
+	return record, nil
+}
+
+// Open returns the file of a photo that the viewer may read. The caller closes it.
+func (s *Service) Open(ctx context.Context, viewer visibility.Viewer, key string) (*os.File, error) {
+	var record model.Media
+	err := s.db.WithContext(ctx).Scopes(visibility.Media(viewer)).Take(&record, "media.key = ?", key).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apperror.NotFound("media")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("find media: %w", err)
+	}
+	file, err := os.Open(s.buildPath(record.Key))
+	if err != nil {
+		return nil, fmt.Errorf("open media file: %w", err)
+	}
+	return file, nil
+}
+
+// buildPath spreads the files over subdirectories. key must come from a media row, never from a request.
+func (s *Service) buildPath(key string) string {
+	return filepath.Join(s.directory, key[:2], key+".jpg")
+}
+
+// writeFile flushes data to disk, because a device deletes its copy once the key is acknowledged.
+func writeFile(path string, data []byte) error {
+	if err := os.MkdirAll(filepath.Dir(path), directoryMode); err != nil {
+		return err
+	}
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, fileMode)
+	if err != nil {
+		return err
+	}
+	_, err = file.Write(data)
+	return errors.Join(err, file.Sync(), file.Close())
+}
