@@ -1,6 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { toApiError, type ApiErrorCode } from './apiError';
-import type { FieldErrorCode } from './generated';
+import type { FieldError, FieldErrorCode } from './generated';
 
 const FALLBACK_TEXT = 'Something went wrong. Try again.';
 
@@ -12,7 +12,7 @@ const ERROR_TEXTS: Record<ApiErrorCode, string> = {
   invalid_request: FALLBACK_TEXT,
   validation_failed: 'Check what you entered and try again.',
   unauthenticated: 'Your session has ended. Sign in again.',
-  invalid_credentials: 'Wrong e-mail or password.',
+  invalid_credentials: "That e-mail and password don't match.",
   invalid_code: 'That code is wrong or has expired.',
   forbidden: "You can't do that with this account.",
   handle_required: 'Choose a handle first.',
@@ -60,6 +60,12 @@ export function getErrorText(error: unknown): string {
   return `${text} Try again in ${retryDelay}.`;
 }
 
+function getFieldErrorText({ field, code }: FieldError): string {
+  return field === 'currentPassword' && code === 'invalid'
+    ? "That isn't your current password."
+    : FIELD_ERROR_TEXTS[code];
+}
+
 /** Returns the text to show beside each request field that the server refused. */
 export function getFieldErrorTexts(error: unknown): Record<string, string> {
   const { code, fields } = toApiError(error);
@@ -67,5 +73,5 @@ export function getFieldErrorTexts(error: unknown): Record<string, string> {
   if (field !== undefined) {
     return { [field]: getErrorCodeText(code) };
   }
-  return Object.fromEntries(fields.map(item => [item.field, FIELD_ERROR_TEXTS[item.code]]));
+  return Object.fromEntries(fields.map(item => [item.field, getFieldErrorText(item)]));
 }
