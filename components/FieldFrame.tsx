@@ -25,7 +25,9 @@ interface FieldFrameProps extends FieldProps {
   children: ReactNode;
 }
 
-function getBorderClassName({ error, focused, highlighted }: FieldFrameProps): string {
+type FieldState = Pick<FieldFrameProps, 'error' | 'focused' | 'highlighted'>;
+
+export function getFieldBorderClassName({ error, focused, highlighted }: FieldState): string {
   if (error) {
     return 'border-accent';
   }
@@ -44,7 +46,7 @@ export function FieldFrame(props: FieldFrameProps): ReactElement {
         className={clsx(
           'min-h-14 flex-row rounded-field border pr-3.5',
           highlighted ? 'bg-warning-muted' : 'bg-surface',
-          getBorderClassName(props),
+          getFieldBorderClassName(props),
         )}
       >
         <Pressable

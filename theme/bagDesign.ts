@@ -115,9 +115,9 @@ export interface BagDesign {
   initials: string;
 }
 
-/** Each has a contrast of at least 4.5 with the `onInverse` color. */
+/** Each has a contrast of at least 4.5 with `onInverse` and `onInverseMuted`. */
 export const identityColors = [
-  '#2F5D50',
+  '#2A5448',
   '#6E3550',
   '#2D3F6B',
   '#7C2420',
