@@ -500,7 +500,8 @@ paths:
       summary: Search, and list trending coffees and current collections.
       description: >-
         Search lists are empty for a query under 2 characters. Without `segment`, all three are
-        searched. `localDate` defaults to the UTC date.
+        searched. `localDate` defaults to the UTC date. A search returns at most 20 results per
+        segment; while it has any, `trending` and `collections` are empty.
       parameters:
         - { name: query, in: query, schema: { type: string, maxLength: 200 } }
         - { name: segment, in: query, schema: { $ref: '#/components/schemas/SearchSegment' } }

@@ -1,0 +1,36 @@
+import { useEffect, useRef } from 'react';
+import { applyRescan, fillEmptyFields, getScannedValues, toBagFormValues } from '../domain/bagForm';
+import type { BagRecord } from '../domain/records';
+import type { BagScans } from '../store/scan/slice';
+import { useBagForm, type BagForm } from './useBagForm';
+
+/** A bag form that starts from a scan or from `sourceBag`, and takes in each later scan. */
+export function useCoffeeReviewForm(scans: BagScans, sourceBag: BagRecord | undefined): BagForm {
+  const frontResult = scans.front?.result;
+  const backResult = scans.back?.result;
+  const bagForm = useBagForm({
+    draftKey: sourceBag ? `bag:copy:${sourceBag.id}` : 'bag:new',
+    initialValues: frontResult
+      ? getScannedValues(frontResult)
+      : toBagFormValues({ ...sourceBag, roastDate: null }),
+    shouldRestoreDraft: scans.front === null,
+  });
+  const { form } = bagForm;
+  const scannedValuesRef = useRef(toBagFormValues({}));
+
+  useEffect(() => {
+    if (frontResult) {
+      const scannedValues = getScannedValues(frontResult);
+      form.reset(applyRescan(form.getValues(), scannedValuesRef.current, scannedValues));
+      scannedValuesRef.current = scannedValues;
+    }
+  }, [form, frontResult]);
+
+  useEffect(() => {
+    if (backResult) {
+      form.reset(fillEmptyFields(form.getValues(), getScannedValues(backResult)));
+    }
+  }, [form, backResult]);
+
+  return bagForm;
+}

@@ -1,0 +1,51 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useDebounce } from 'use-debounce';
+import { toCalendarDate } from '../domain/dates';
+import { countCodePoints } from '../domain/text';
+import { discoveryApi } from '../services/api/discoveryApi';
+import type {
+  CoffeeDetail,
+  Collection,
+  Discovery,
+  RoasterDetail,
+  SearchSegment,
+} from '../services/api/generated';
+import { toRemoteData, type RemoteData } from './remoteData';
+import { useToday } from './useToday';
+
+const MIN_QUERY_LENGTH = 2;
+const SEARCH_DEBOUNCE_MS = 250;
+/** Shows the cached response at once and refreshes it in the background. */
+const REVALIDATE = { refetchOnMountOrArgChange: true };
+
+const { getCoffee, getCollection, getDiscover, getRoaster } = discoveryApi.endpoints;
+
+/** Trending coffees and the collections that are current on the device's date. */
+export function useDiscoveryLists(): RemoteData<Discovery> {
+  const localDate = toCalendarDate(useToday());
+  return toRemoteData(getDiscover.useQuery({ localDate }, REVALIDATE));
+}
+
+/** Returns null while `text` is too short to search for. */
+export function useDiscoverySearch(
+  text: string,
+  segment: SearchSegment,
+): RemoteData<Discovery> | null {
+  const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  const hasQuery = countCodePoints(query) >= MIN_QUERY_LENGTH;
+  const search = getDiscover.useQuery(hasQuery ? { query, segment } : skipToken, REVALIDATE);
+  return countCodePoints(text) >= MIN_QUERY_LENGTH ? toRemoteData(search) : null;
+}
+
+export function useCoffeeDetail(id: string): RemoteData<CoffeeDetail> {
+  return toRemoteData(getCoffee.useQuery({ id }, REVALIDATE));
+}
+
+export function useRoasterDetail(id: string): RemoteData<RoasterDetail> {
+  return toRemoteData(getRoaster.useQuery({ id }, REVALIDATE));
+}
+
+export function useCollection(id: string): RemoteData<Collection> {
+  const localDate = toCalendarDate(useToday());
+  return toRemoteData(getCollection.useQuery({ id, localDate }, REVALIDATE));
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { CoffeeHero } from '../../components/coffee/CoffeeHero';
+import { NavigationBar } from '../../components/NavigationBar';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Skeleton } from '../../components/Skeleton';
+import { SkeletonGroup } from '../../components/SkeletonGroup';
+import { Touchable } from '../../components/Touchable';
+import { Typography } from '../../components/Typography';
+import { PROCESS_LABELS, ROAST_LEVEL_LABELS } from '../../domain/bag';
+import { formatOrigin } from '../../domain/coffeeFormat';
+import { useCoffeeDetail } from '../../hooks/useDiscovery';
+import { useReadablePostIds } from '../../hooks/useReadablePostIds';
+import type { ScreenProps } from '../../navigation/types';
+import { PostListItem } from '../feed/PostListItem';
+import { QueryFallbackScreen } from '../QueryFallbackScreen';
+import { StaleDataNotice } from '../StaleDataNotice';
+import { OwnBestBrew } from './OwnBestBrew';
+import { RatingSummary } from './RatingSummary';
+
+const skeleton = (
+  <SkeletonGroup className="gap-3">
+    <Skeleton className="h-40 rounded-hero" />
+    <Skeleton className="h-28 rounded-card" />
+    <Skeleton className="mt-2 h-7 w-40 rounded-badge" />
+    <Skeleton className="h-36 rounded-card" />
+  </SkeletonGroup>
+);
+
+export function CoffeeScreen({ navigation, route }: ScreenProps<'Coffee'>): ReactElement {
+  const { coffeeId } = route.params;
+  const query = useCoffeeDetail(coffeeId);
+  const coffee = query.data;
+  const postIds = useReadablePostIds(coffee?.recentPosts);
+  if (coffee === undefined) {
+    return <QueryFallbackScreen query={query} skeleton={skeleton} />;
+  }
+
+  const origin = formatOrigin(coffee);
+  const hero = (
+    <CoffeeHero coffee={coffee} navigationBar={<NavigationBar onBack={navigation.goBack} />}>
+      <Touchable
+        role="link"
+        onPress={() => navigation.navigate('Roaster', { roasterId: coffee.roasterId })}
+        className="-my-2.5 justify-center"
+      >
+        <Typography variant="bodyStrong" tone="accent" className="py-2.5">
+          {coffee.roasterName}
+        </Typography>
+      </Touchable>
+      <Typography role="heading" variant="display">
+        {coffee.beanName}
+      </Typography>
+      {origin !== '' && <Typography tone="textMuted">{origin}</Typography>}
+      <View className="mt-1 flex-row flex-wrap gap-1.5">
+        {coffee.process && <Badge variant="surface" label={PROCESS_LABELS[coffee.process]} />}
+        {coffee.roastLevel && (
+          <Badge variant="surface" label={`${ROAST_LEVEL_LABELS[coffee.roastLevel]} roast`} />
+        )}
+      </View>
+    </CoffeeHero>
+  );
+  const logButton = (
+    <Button label="Log this coffee" onPress={() => navigation.navigate('BrewForm', { coffeeId })} />
+  );
+
+  return (
+    <Screen hero={hero} footer={logButton}>
+      <StaleDataNotice />
+      <RatingSummary coffee={coffee} />
+      <OwnBestBrew coffee={coffee} />
+      <SectionTitle title="Recent posts" variant="title" className="mt-1" />
+      {postIds.length === 0 && (
+        <Typography tone="textMuted">No posts yet. Share a brew of it to be the first.</Typography>
+      )}
+      {postIds.map(postId => (
+        <PostListItem key={postId} postId={postId} hasAttachment={false} />
+      ))}
+    </Screen>
+  );
+}

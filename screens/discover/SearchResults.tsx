@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
+import { DividedList } from '../../components/DividedList';
+import { formatCount } from '../../domain/text';
+import type { RemoteData } from '../../hooks/remoteData';
+import type { Discovery, SearchSegment } from '../../services/api/generated';
+import { QueryErrorView } from '../QueryErrorView';
+import { CatalogCoffeeRow } from './CatalogCoffeeRow';
+import { NoSearchResults } from './NoSearchResults';
+import { SearchResultRow } from './SearchResultRow';
+
+interface SearchResultsProps {
+  search: RemoteData<Discovery>;
+  segment: SearchSegment;
+}
+
+export function SearchResults({ search, segment }: SearchResultsProps): ReactElement {
+  const navigation = useNavigation();
+  const { data, error, retry } = search;
+  if (data === undefined) {
+    return error ? <QueryErrorView error={error} onRetry={retry} /> : <CoffeeListSkeleton />;
+  }
+  if (data[segment].length === 0) {
+    return <NoSearchResults segment={segment} />;
+  }
+  // The server fills only the requested segment's list.
+  return (
+    <DividedList>
+      {data.roasters.map(roaster => (
+        <SearchResultRow
+          key={roaster.id}
+          name={roaster.name}
+          subtitle={formatCount(roaster.coffeeCount, 'coffee')}
+          onPress={() => navigation.navigate('Roaster', { roasterId: roaster.id })}
+        />
+      ))}
+      {data.coffees.map(coffee => (
+        <CatalogCoffeeRow
+          key={coffee.id}
+          coffee={coffee}
+          popularity={formatCount(coffee.publicBrewCount, 'brew')}
+        />
+      ))}
+      {data.users.map(user => (
+        <SearchResultRow
+          key={user.id}
+          name={user.displayName}
+          subtitle={`@${user.handle}`}
+          avatarKey={user.avatarKey}
+          onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
+        />
+      ))}
+    </DividedList>
+  );
+}

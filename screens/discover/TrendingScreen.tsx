@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
+import { NavigationBar } from '../../components/NavigationBar';
+import { Screen } from '../../components/Screen';
+import { Typography } from '../../components/Typography';
+import { useDiscoveryLists } from '../../hooks/useDiscovery';
+import type { ScreenProps } from '../../navigation/types';
+import { QueryFallbackScreen } from '../QueryFallbackScreen';
+import { StaleDataNotice } from '../StaleDataNotice';
+import { TrendingList } from './TrendingList';
+
+const TITLE = 'Trending beans';
+
+export function TrendingScreen({ navigation }: ScreenProps<'Trending'>): ReactElement {
+  const query = useDiscoveryLists();
+  if (query.data === undefined) {
+    return <QueryFallbackScreen title={TITLE} query={query} skeleton={<CoffeeListSkeleton />} />;
+  }
+  return (
+    <Screen header={<NavigationBar title={TITLE} onBack={navigation.goBack} />}>
+      <StaleDataNotice />
+      <Typography variant="caption" tone="textMuted">
+        Ranked by how many people shared a brew in the last 14 days.
+      </Typography>
+      <TrendingList coffees={query.data.trending} />
+    </Screen>
+  );
+}

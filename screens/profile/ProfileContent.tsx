@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { PagedListFooter } from '../../components/PagedListFooter';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useListContentStyle } from '../../components/useListContentStyle';
+import { useRefocusEffect } from '../../hooks/useRefocusEffect';
+import { useUserPosts } from '../../hooks/useUserPosts';
+import { useUserBrews, useUserProfile } from '../../hooks/useUserProfile';
+import type { PublicBrew } from '../../services/api/generated';
+import { PostListItem } from '../feed/PostListItem';
+import { QueryErrorView } from '../QueryErrorView';
+import { StaleDataNotice } from '../StaleDataNotice';
+import { ProfileHeader } from './ProfileHeader';
+import { ProfileListFallback, type ProfileSegment } from './ProfileListFallback';
+import { ProfileSkeleton } from './ProfileSkeleton';
+import { PublicBrewSheet } from './PublicBrewSheet';
+import { PublicBrewTile } from './PublicBrewTile';
+
+const COLUMN_COUNT = 3;
+const SEGMENT_OPTIONS: { value: ProfileSegment; label: string }[] = [
+  { value: 'brews', label: 'Brews' },
+  { value: 'posts', label: 'Posts' },
+];
+
+/** A post id, or one row of the brew grid. */
+type ProfileRow = string | PublicBrew[];
+
+function splitIntoRows(brews: readonly PublicBrew[]): PublicBrew[][] {
+  return Array.from({ length: Math.ceil(brews.length / COLUMN_COUNT) }, (_, rowIndex) =>
+    brews.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+  );
+}
+
+interface ProfileContentProps {
+  userId: string;
+  isOwnProfile: boolean;
+}
+
+export function ProfileContent({ userId, isOwnProfile }: ProfileContentProps): ReactElement {
+  const profile = useUserProfile(userId);
+  const brews = useUserBrews(userId);
+  const posts = useUserPosts(userId);
+  const contentStyle = useListContentStyle();
+  const [segment, setSegment] = useState<ProfileSegment>('brews');
+  const [sheet, setSheet] = useState<{ brew: PublicBrew; visible: boolean } | null>(null);
+
+  function refetchProfile(): void {
+    [profile, brews, posts].forEach(query => query.retry());
+  }
+  useRefocusEffect(refetchProfile);
+
+  function renderRow(row: ProfileRow): ReactElement {
+    if (typeof row === 'string') {
+      return <PostListItem postId={row} />;
+    }
+    return (
+      <View className="-mx-[5px] flex-row">
+        {row.map(brew => (
+          <PublicBrewTile
+            key={brew.id}
+            brew={brew}
+            onPress={() => setSheet({ brew, visible: true })}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  if (profile.data === undefined) {
+    const { error } = profile;
+    return error ? <QueryErrorView error={error} onRetry={refetchProfile} /> : <ProfileSkeleton />;
+  }
+  const list = segment === 'brews' ? brews : posts;
+  return (
+    <>
+      <FlashList<ProfileRow>
+        data={segment === 'brews' ? splitIntoRows(brews.data ?? []) : (posts.data ?? [])}
+        getItemType={row => typeof row}
+        renderItem={({ item }) => <View className="pb-3">{renderRow(item)}</View>}
+        ListHeaderComponent={
+          <View className="gap-3 pb-3.5">
+            <ProfileHeader profile={profile.data} isOwnProfile={isOwnProfile} />
+            <StaleDataNotice />
+            <SegmentedControl options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />
+          </View>
+        }
+        ListEmptyComponent={
+          <ProfileListFallback segment={segment} query={list} isOwnProfile={isOwnProfile} />
+        }
+        ListFooterComponent={<PagedListFooter {...list.nextPage} />}
+        onEndReached={list.loadNextPage}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+      />
+      {sheet && (
+        <PublicBrewSheet {...sheet} onClose={() => setSheet({ ...sheet, visible: false })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { BottomSheet } from '../../components/BottomSheet';
+import { BrewStats } from '../../components/brew/BrewStats';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
+import { CoffeeRow } from '../../components/coffee/CoffeeRow';
+import { StarRating } from '../../components/StarRating';
+import { METHOD_LABELS } from '../../domain/brew';
+import { formatDate } from '../../domain/dates';
+import { joinDetails } from '../../domain/text';
+import type { PublicBrew } from '../../services/api/generated';
+
+interface PublicBrewSheetProps {
+  brew: PublicBrew;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function PublicBrewSheet({ brew, visible, onClose }: PublicBrewSheetProps): ReactElement {
+  const navigation = useNavigation();
+
+  function openCoffee(): void {
+    onClose();
+    navigation.navigate('Coffee', { coffeeId: brew.coffee.id });
+  }
+
+  return (
+    <BottomSheet visible={visible} onClose={onClose}>
+      <CoffeeRow
+        coffee={brew.coffee}
+        detail={joinDetails([METHOD_LABELS[brew.method], formatDate(brew.brewedAt)])}
+        trailing={brew.rating !== null && <StarRating rating={brew.rating} />}
+      />
+      <BrewStats brew={brew} />
+      {brew.tags.length > 0 && (
+        <ChipGroup>
+          {brew.tags.map(tag => (
+            <Chip key={tag} label={tag} />
+          ))}
+        </ChipGroup>
+      )}
+      <Button label="See this coffee" onPress={openCoffee} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,96 @@
+import ScanText from 'lucide-react-native/icons/scan-text';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { DraftNotice } from '../../components/DraftNotice';
+import { NavigationBar } from '../../components/NavigationBar';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/ToastContext';
+import { fillEmptyFields, toBagFormValues } from '../../domain/bagForm';
+import type { CoffeeMatch } from '../../domain/coffeeReview';
+import { useBag } from '../../hooks/useBag';
+import { useBagScans } from '../../hooks/useBagScans';
+import { useCoffeeReviewForm } from '../../hooks/useCoffeeReviewForm';
+import { useSaveReviewedBag } from '../../hooks/useSaveReviewedBag';
+import type { ScreenProps } from '../../navigation/types';
+import { BagFormFields } from './BagFormFields';
+import { CoffeeMatches } from './CoffeeMatches';
+import { ScanProblemNotice } from './ScanProblemNotice';
+import { ScanSummary } from './ScanSummary';
+
+export function CoffeeReviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'CoffeeReview'>): ReactElement {
+  const scans = useBagScans(route.params?.scanId);
+  const sourceBag = useBag(route.params?.sourceBagId);
+  const { front, back } = scans;
+  const barcode = front?.barcode ?? back?.barcode ?? null;
+  const scanResults = [front, back].flatMap(scan => (scan?.result?.hasText ? [scan.result] : []));
+  const { form, isDraftRestored, discardDraft, clearDraft } = useCoffeeReviewForm(scans, sourceBag);
+  const saveBag = useSaveReviewedBag(front, barcode, sourceBag);
+  const { showToast } = useToast();
+
+  const submitForm = form.handleSubmit(async details => {
+    try {
+      const bagId = await saveBag(details);
+      clearDraft();
+      navigation.popTo('BrewForm', { bagId });
+    } catch {
+      showToast({ variant: 'error', message: "We couldn't save the photo. Is your phone full?" });
+    }
+  });
+
+  function submitMatch(match: CoffeeMatch): void {
+    const names = { roasterName: match.roasterName, beanName: match.beanName };
+    form.reset(fillEmptyFields({ ...form.getValues(), ...names }, toBagFormValues(match)));
+    void submitForm();
+  }
+
+  // Matches that appear while the user types the names must not move those fields.
+  const areNamesScanned = Boolean(front?.result?.roaster && front.result.beanName);
+  const matches = sourceBag === undefined && (
+    <CoffeeMatches control={form.control} barcode={barcode} onSelect={submitMatch} />
+  );
+
+  return (
+    <Screen
+      header={
+        <NavigationBar title={front ? 'Check the details' : 'New bag'} onBack={navigation.goBack} />
+      }
+      footer={
+        <Button
+          label="Save and log a brew"
+          loading={form.formState.isSubmitting}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      {isDraftRestored && front === null && <DraftNotice onDiscard={discardDraft} />}
+      {front && (
+        <ScanSummary
+          control={form.control}
+          photoUri={front.photoUri}
+          scanResults={scanResults}
+          onRetake={() => navigation.navigate('Scan')}
+        />
+      )}
+      {front && <ScanProblemNotice side="front" scan={front} />}
+      {areNamesScanned && matches}
+      <BagFormFields
+        control={form.control}
+        scanResults={scanResults}
+        belowNames={!areNamesScanned && matches}
+      />
+      {back && <ScanProblemNotice side="back" scan={back} />}
+      {scanResults.length > 0 && (
+        <Button
+          label="Scan the back"
+          variant="secondary"
+          size="medium"
+          icon={ScanText}
+          onPress={() => navigation.navigate('Scan', { side: 'back' })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { NavigationBar } from '../../components/NavigationBar';
+import { Photo } from '../../components/Photo';
+import { Spinner } from '../../components/Spinner';
+import { Typography } from '../../components/Typography';
+import { ScanLayout } from './ScanLayout';
+import { ScanLine } from './ScanLine';
+
+interface RecognitionProgressViewProps {
+  title: string;
+  photoUri: string;
+  onCancel: () => void;
+  onClose: () => void;
+}
+
+export function RecognitionProgressView({
+  title,
+  photoUri,
+  onCancel,
+  onClose,
+}: RecognitionProgressViewProps): ReactElement {
+  return (
+    <ScanLayout
+      navigationBar={<NavigationBar title={title} onClose={onClose} />}
+      frameContent={
+        <View className="flex-1 overflow-hidden rounded-field">
+          <Photo uri={photoUri} label="Your photo of the bag" className="flex-1" />
+          <ScanLine />
+        </View>
+      }
+    >
+      <View aria-live="polite" className="mt-9 flex-row items-center justify-center gap-2">
+        <Spinner />
+        <Typography variant="bodyStrong">Reading the label…</Typography>
+      </View>
+      <Button
+        label="Cancel"
+        variant="secondary"
+        onPress={onCancel}
+        className="mb-3 w-44 self-center"
+      />
+    </ScanLayout>
+  );
+}

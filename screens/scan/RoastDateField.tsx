@@ -1,0 +1,29 @@
+import { endOfDay } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { DateField } from '../../components/DateField';
+import { parseCalendarDate, toCalendarDate } from '../../domain/dates';
+import type { BagFormControl } from '../../hooks/useBagForm';
+import { useToday } from '../../hooks/useToday';
+import { getScanFieldProps } from './getScanFieldProps';
+
+interface RoastDateFieldProps {
+  control: BagFormControl;
+  isScanned: boolean;
+}
+
+export function RoastDateField({ control, isScanned }: RoastDateFieldProps): ReactElement {
+  const { value, onChange } = useController({ control, name: 'roastDate' }).field;
+  const today = useToday();
+  return (
+    <DateField
+      label="Roast date"
+      value={value === null ? null : parseCalendarDate(value)}
+      maximumDate={endOfDay(today)}
+      onChange={date => onChange(toCalendarDate(date))}
+      onClear={() => onChange(null)}
+      className="flex-1"
+      {...getScanFieldProps(value, isScanned)}
+    />
+  );
+}
