@@ -1,8 +1,8 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../services/api/baseApi';
 import { deviceSlice } from './device/slice';
-import { feedReducer } from './feed/feedSlice';
-import { postsReducer } from './feed/postsSlice';
+import { feedSlice } from './feed/feedSlice';
+import { postsSlice } from './feed/postsSlice';
 import { recordsReducer } from './records/reducer';
 import { scanSlice } from './scan/slice';
 import { sessionEnded, sessionSlice } from './session/slice';
@@ -11,8 +11,8 @@ import { syncSlice } from './sync/slice';
 const combinedReducer = combineReducers({
   api: baseApi.reducer,
   device: deviceSlice.reducer,
-  feed: feedReducer,
-  posts: postsReducer,
+  feed: feedSlice.reducer,
+  posts: postsSlice.reducer,
   records: recordsReducer,
   scan: scanSlice.reducer,
   session: sessionSlice.reducer,

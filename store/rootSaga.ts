@@ -2,6 +2,9 @@ import type { SagaIterator } from 'redux-saga';
 import { all, call, put, race, take } from 'redux-saga/effects';
 import type { PlatformServices } from '../platform/platformServices';
 import { baseApi } from '../services/api/baseApi';
+import { runFeedCacheSaga } from './feed/cacheSaga';
+import { runCatchUpSaga } from './feed/catchUpSaga';
+import { runFeedSocketSaga } from './feed/socketSaga';
 import { runSessionSaga } from './session/saga';
 import { sessionEnded, sessionStarted } from './session/slice';
 import { runPhotoUploadSaga } from './sync/photoUploadSaga';
@@ -9,7 +12,14 @@ import { runSyncSaga } from './sync/syncSaga';
 
 type SessionSaga = (platform: PlatformServices) => Iterator<unknown>;
 
-const SESSION_SAGAS: SessionSaga[] = [runSessionSaga, runSyncSaga, runPhotoUploadSaga];
+const SESSION_SAGAS: SessionSaga[] = [
+  runSessionSaga,
+  runSyncSaga,
+  runPhotoUploadSaga,
+  runFeedCacheSaga,
+  runCatchUpSaga,
+  runFeedSocketSaga,
+];
 
 /** An uncaught error would otherwise cancel every other saga. */
 function* runIsolated(saga: SessionSaga, platform: PlatformServices): SagaIterator {

@@ -9,9 +9,13 @@ const INITIAL_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 300_000;
 
 /** Exponential backoff, with jitter so that devices do not return together after an outage. */
-export function getRetryDelayMs(failureCount: number, { retryAfterSec }: ApiError): number {
-  const backoffMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return Math.max(backoffMs * (0.5 + Math.random() / 2), (retryAfterSec ?? 0) * 1000);
+export function getBackoffMs(failureCount: number): number {
+  const limitMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return limitMs * (0.5 + Math.random() / 2);
+}
+
+function getRetryDelayMs(failureCount: number, { retryAfterSec }: ApiError): number {
+  return Math.max(getBackoffMs(failureCount), (retryAfterSec ?? 0) * 1000);
 }
 
 function isResumeAction(action: Action): boolean {
