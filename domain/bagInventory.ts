@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { buildDecimalSchema } from './fieldSchemas';
 import { BAG_WEIGHT_RANGE_G, clampToRange } from './limits';
 import { roundDecimal } from './numbers';
 import type { BagRecord, BrewRecord } from './records';
@@ -66,6 +68,21 @@ export function summarizeBags(
     return { ...usage, bag, remaining: getRemainingAmount(bag, usage) };
   });
 }
+
+/** Orders by the last brew, newest first. A bag without brews counts from its last edit. */
+export function sortByRecentUse(summaries: readonly BagSummary[]): BagSummary[] {
+  const getLastUsedAt = (summary: BagSummary): string =>
+    summary.lastBrewedAt ?? summary.bag.updatedAt;
+  return [...summaries].sort((left, right) =>
+    getLastUsedAt(left) > getLastUsedAt(right) ? -1 : 1,
+  );
+}
+
+export const weightCorrectionSchema = z.object({
+  remainingG: buildDecimalSchema({ min: 0, max: BAG_WEIGHT_RANGE_G.max }, 'g').pipe(
+    z.number('Enter the weight in grams.'),
+  ),
+});
 
 /**
  * Returns the bag fields that make the remaining weight equal `remainingG`. A bag without a weight

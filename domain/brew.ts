@@ -1,4 +1,4 @@
-import type { BrewMethod } from '../services/api/generated';
+import type { BrewMethod, Visibility } from '../services/api/generated';
 import type { BrewFields } from './records';
 
 /** In display order. */
@@ -20,6 +20,11 @@ export const METHOD_LABELS: Record<BrewMethod, string> = {
   moka: 'Moka pot',
   cold_brew: 'Cold brew',
   other: 'Other',
+};
+
+export const VISIBILITY_LABELS: Record<Visibility, string> = {
+  private: 'Private',
+  public: 'Public',
 };
 
 /** The values chosen before brewing. Time and rating are results and are never reused. */

@@ -1,5 +1,6 @@
 import type { BrewMethod } from '../services/api/generated';
 import { buildCoffeeKey, type CoffeeNames } from './bag';
+import { deduplicateBy } from './deduplicateBy';
 import { normalizeSearchText } from './names';
 import type { BagRecord, BrewRecord } from './records';
 
@@ -49,6 +50,11 @@ function listUnmatchedTerms(bag: BagRecord, terms: readonly string[]): string[] 
 export function searchBags(bags: readonly BagRecord[], query: string): BagRecord[] {
   const terms = splitSearchTerms(query);
   return bags.filter(bag => listUnmatchedTerms(bag, terms).length === 0);
+}
+
+/** Keeps the first bag of each coffee. */
+export function listDistinctCoffees(bags: readonly BagRecord[]): BagRecord[] {
+  return deduplicateBy(bags, getCoffeeKey);
 }
 
 export function isFilterActive({ query, coffee, method }: BrewFilter): boolean {

@@ -1,36 +1,51 @@
 import type { Visibility } from '../services/api/generated';
+import { isBagOpen } from './bag';
+import type { BagSummary } from './bagInventory';
 import { METHOD_LABELS } from './brew';
 import { getDefaultMethod, getDefaultRecipe } from './recipeDefaults';
 import { formatGrams, formatGrind } from './recipeFormat';
 import { joinDetails } from './text';
 import type { BrewFields, BrewRecord } from './records';
 
-const MAX_PAIR_COUNT = 4;
+const MAX_PAGE_COUNT = 4;
 
 /** The fields that Quick Log copies. */
 export type QuickLogTemplate = Pick<BrewRecord, 'bagId' | 'method' | 'doseG' | 'waterG' | 'grind'>;
 
+export interface QuickLogPage {
+  /** Identifies the bag and method pair. */
+  key: string;
+  template: QuickLogTemplate;
+  summary: BagSummary;
+}
+
 /**
- * Returns the last brew of each of the most recent bag and method pairs. The first is always the
- * latest brew; the others belong to open bags. `brews` is ordered newest first.
+ * Returns the most recent bag and method pairs, each with its last recipe. The first page is always
+ * the latest brew; the others belong to open bags. `brews` is ordered newest first.
  */
-export function listQuickLogTemplates(
+export function listQuickLogPages(
   brews: readonly BrewRecord[],
-  openBagIds: ReadonlySet<string>,
-): QuickLogTemplate[] {
-  const templates = brews.slice(0, 1);
+  summaries: readonly BagSummary[],
+): QuickLogPage[] {
+  const summariesByBagId = new Map(
+    summaries
+      .filter(({ bag }) => isBagOpen(bag) || bag.id === brews[0]?.bagId)
+      .map(summary => [summary.bag.id, summary]),
+  );
+  const pages: QuickLogPage[] = [];
   for (const brew of brews) {
-    if (templates.length === MAX_PAIR_COUNT) {
+    const summary = summariesByBagId.get(brew.bagId);
+    if (
+      summary &&
+      !pages.some(page => page.summary === summary && page.template.method === brew.method)
+    ) {
+      pages.push({ key: `${brew.bagId}:${brew.method}`, template: brew, summary });
+    }
+    if (pages.length === MAX_PAGE_COUNT) {
       break;
     }
-    if (
-      openBagIds.has(brew.bagId) &&
-      !templates.some(({ bagId, method }) => bagId === brew.bagId && method === brew.method)
-    ) {
-      templates.push(brew);
-    }
   }
-  return templates;
+  return pages;
 }
 
 /** Returns what a Quick Log of one bag copies. `brews` is ordered newest first. */

@@ -1,6 +1,8 @@
 import type { BrewMethod } from '../services/api/generated';
 import type { Recipe } from './brew';
-import type { BrewRecord } from './records';
+
+/** A brew as far as defaults read it. */
+export type RecipeSource = Recipe & { bagId: string | null; method: BrewMethod };
 
 const DEFAULT_METHOD: BrewMethod = 'pour_over';
 
@@ -16,7 +18,7 @@ const STARTING_RECIPES: Record<BrewMethod, Recipe> = {
 };
 
 /** Returns the bag's last method, else the user's last method. `brews` is ordered newest first. */
-export function getDefaultMethod(brews: readonly BrewRecord[], bagId: string | null): BrewMethod {
+export function getDefaultMethod(brews: readonly RecipeSource[], bagId: string | null): BrewMethod {
   const lastBrew = brews.find(brew => brew.bagId === bagId) ?? brews[0];
   return lastBrew?.method ?? DEFAULT_METHOD;
 }
@@ -26,7 +28,7 @@ export function getDefaultMethod(brews: readonly BrewRecord[], bagId: string | n
  * starting recipe. `brews` is ordered newest first.
  */
 export function getDefaultRecipe(
-  brews: readonly BrewRecord[],
+  brews: readonly RecipeSource[],
   bagId: string | null,
   method: BrewMethod,
 ): Recipe {

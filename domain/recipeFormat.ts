@@ -10,7 +10,7 @@ export function formatGrams(weightG: number | null): string | null {
   return weightG === null ? null : `${formatDecimal(weightG)} g`;
 }
 
-function formatTemperature(tempC: number | null): string | null {
+export function formatTemperature(tempC: number | null): string | null {
   return tempC === null ? null : `${tempC} °C`;
 }
 
@@ -21,6 +21,12 @@ export function formatBrewTime(timeSec: number | null): string | null {
 /** Prefixes a bare setting such as `12`, which is unclear among other numbers. */
 export function formatGrind(grind: string | null): string | null {
   return grind !== null && /^[\d.,]+$/.test(grind) ? `grind ${grind}` : grind;
+}
+
+/** Splits `22 clicks` or `28 s` into number and unit. Any other text is all `value`. */
+export function splitQuantity(text: string): { value: string; unit?: string } {
+  const [, value = text, unit] = /^([\d.,]+) (\D{1,10})$/.exec(text) ?? [];
+  return { value, unit };
 }
 
 function formatEspressoSummary(brew: BrewParameters): string | null {
@@ -45,4 +51,15 @@ export function formatSharedRecipe(brew: BrewParameters): string {
     formatEspressoSummary(brew) ??
     joinDetails([METHOD_LABELS[brew.method], formatRatio(brew), formatTemperature(brew.tempC)])
   );
+}
+
+/** Formats `18 g · 280 g · 22 clicks · 94 °C · 3:05`. */
+export function formatFullRecipe(brew: BrewParameters): string {
+  return joinDetails([
+    formatGrams(brew.doseG),
+    formatGrams(brew.waterG),
+    formatGrind(brew.grind),
+    formatTemperature(brew.tempC),
+    formatBrewTime(brew.timeSec),
+  ]);
 }

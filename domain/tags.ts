@@ -1,5 +1,8 @@
+import { deduplicateBy } from './deduplicateBy';
+import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from './limits';
 import { buildNameKey, collapseWhitespace } from './names';
 import type { BrewRecord } from './records';
+import { countCodePoints } from './text';
 
 const BUILT_IN_TAGS = [
   'Chocolate',
@@ -18,17 +21,23 @@ const BUILT_IN_TAGS = [
 
 /** Removes tags that repeat an earlier tag in another letter case or spacing. */
 export function deduplicateTags(tags: readonly string[]): string[] {
-  const tagsByKey = new Map<string, string>();
-  for (const tag of tags) {
-    const key = buildNameKey(tag);
-    tagsByKey.set(key, tagsByKey.get(key) ?? tag);
-  }
-  return [...tagsByKey.values()];
+  return deduplicateBy(tags, buildNameKey);
 }
 
 /** Splits comma-separated `text` into tags. */
 export function parseTags(text: string): string[] {
   return text.split(',').map(collapseWhitespace).filter(Boolean);
+}
+
+/** Returns the text for the user when `tags` exceed a limit, otherwise undefined. */
+export function getTagsError(tags: readonly string[]): string | undefined {
+  if (tags.length > MAX_TAG_COUNT) {
+    return `A brew can have up to ${MAX_TAG_COUNT} flavours.`;
+  }
+  if (tags.some(tag => countCodePoints(tag) > MAX_TAG_LENGTH)) {
+    return `Use up to ${MAX_TAG_LENGTH} characters for each flavour.`;
+  }
+  return undefined;
 }
 
 function listTagsByFrequency(brews: readonly BrewRecord[]): string[] {
@@ -48,4 +57,18 @@ export function listTagSuggestions(brews: readonly BrewRecord[], bagId: string |
     ...listTagsByFrequency(brews),
     ...BUILT_IN_TAGS,
   ]);
+}
+
+/**
+ * Lists `suggestedTags` in a fixed order, so that a chip does not move when it is selected, then
+ * the other `selectedTags`. A selected tag keeps its own spelling.
+ */
+export function listTagChoices(
+  suggestedTags: readonly string[],
+  selectedTags: readonly string[],
+): string[] {
+  const tagsByKey = new Map(
+    [...suggestedTags, ...selectedTags].map(tag => [buildNameKey(tag), tag]),
+  );
+  return [...tagsByKey.values()];
 }

@@ -1,0 +1,68 @@
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { isBagOpen } from '../../domain/bag';
+import type { BagSummary } from '../../domain/bagInventory';
+import { formatDate } from '../../domain/dates';
+import { formatRoastAge } from '../../domain/roastAge';
+import { formatCount } from '../../domain/text';
+import { Card } from '../Card';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
+import { BagThumbnail } from './BagThumbnail';
+import { RemainingAmountBar } from './RemainingAmountBar';
+
+const THUMBNAIL_TO_WINDOW_WIDTH_RATIO = 0.25;
+
+interface BagCardProps {
+  summary: BagSummary;
+  today: Date;
+  onPress: () => void;
+  onQuickLog: () => void;
+}
+
+export function BagCard({ summary, today, onPress, onQuickLog }: BagCardProps): ReactElement {
+  const { bag, remaining, brewCount } = summary;
+  const { width } = useWindowDimensions();
+  const ageText =
+    bag.finishedAt === null
+      ? formatRoastAge(bag.roastDate, today)
+      : `Finished ${formatDate(bag.finishedAt)}`;
+
+  return (
+    <Card padding="small" className="mb-3 flex-row items-center gap-3">
+      <Touchable onPress={onPress} className="flex-1 flex-row items-center gap-3">
+        <BagThumbnail bag={bag} size={width * THUMBNAIL_TO_WINDOW_WIDTH_RATIO} />
+        <View className="flex-1 gap-1.5">
+          <View>
+            <Typography variant="heading" numberOfLines={2}>
+              {bag.beanName}
+            </Typography>
+            <Typography variant="caption" tone="textMuted" numberOfLines={1}>
+              {bag.roasterName}
+            </Typography>
+            {ageText !== null && (
+              <Typography variant="caption" tone="textMuted">
+                {ageText}
+              </Typography>
+            )}
+          </View>
+          {isBagOpen(bag) && remaining ? (
+            <RemainingAmountBar coffee={bag} remaining={remaining} />
+          ) : (
+            <Typography variant="captionStrong">{formatCount(brewCount, 'brew')}</Typography>
+          )}
+        </View>
+      </Touchable>
+      {isBagOpen(bag) && (
+        <IconButton
+          variant="accentMuted"
+          icon={Zap}
+          label={`Quick Log ${bag.beanName}`}
+          onPress={onQuickLog}
+        />
+      )}
+    </Card>
+  );
+}

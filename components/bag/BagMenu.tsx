@@ -1,0 +1,64 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { isBagOpen } from '../../domain/bag';
+import type { BagSummary } from '../../domain/bagInventory';
+import { ActionSheet } from '../ActionSheet';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+import { IconButton } from '../IconButton';
+
+interface BagMenuProps {
+  summary: BagSummary;
+  onFinish: () => void;
+  onBuyAgain: () => void;
+  onDelete: () => void;
+}
+
+export function BagMenu({ summary, onFinish, onBuyAgain, onDelete }: BagMenuProps): ReactElement {
+  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'delete' | null>(null);
+  const closeSheet = (): void => setVisibleSheet(null);
+
+  const actions = [
+    isBagOpen(summary.bag) && {
+      label: 'Finish bag',
+      description: 'Its brews stay in your logbook',
+      icon: Archive,
+      onPress: onFinish,
+    },
+    {
+      label: 'Buy again',
+      description: 'Start a new bag of this coffee',
+      icon: ShoppingBag,
+      onPress: onBuyAgain,
+    },
+    summary.brewCount === 0 && {
+      label: 'Delete',
+      icon: Trash,
+      destructive: true,
+      onPress: () => setVisibleSheet('delete'),
+    },
+  ].filter(action => action !== false);
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label="More options" onPress={() => setVisibleSheet('menu')} />
+      <ActionSheet
+        visible={visibleSheet === 'menu'}
+        title={summary.bag.beanName}
+        actions={actions}
+        onClose={closeSheet}
+      />
+      <ConfirmationSheet
+        visible={visibleSheet === 'delete'}
+        title="Delete this bag?"
+        message="Its details and photo will be removed. This can't be undone."
+        confirmLabel="Delete bag"
+        cancelLabel="Keep it"
+        onConfirm={onDelete}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { isBagOpen } from '../../domain/bag';
+import type { BagSummary } from '../../domain/bagInventory';
+import { formatInteger } from '../../domain/numbers';
+import { getRoastAgeDays } from '../../domain/roastAge';
+import { BottomSheet } from '../BottomSheet';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { StatRow } from '../StatRow';
+import { TextButton } from '../TextButton';
+import { Typography } from '../Typography';
+import { RemainingAmountBar } from './RemainingAmountBar';
+import { WeightCorrectionForm } from './WeightCorrectionForm';
+
+interface BagUsageCardProps {
+  summary: BagSummary;
+  today: Date;
+  onCorrectWeight: (remainingG: number) => void;
+}
+
+export function BagUsageCard({ summary, today, onCorrectWeight }: BagUsageCardProps): ReactElement {
+  const { bag, remaining, brewCount, totalDoseG } = summary;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <>
+      <Card className="gap-3">
+        <StatRow
+          stats={[
+            { label: 'Brews', value: formatInteger(brewCount) },
+            { label: 'Brewed', value: formatInteger(Math.round(totalDoseG)), unit: 'g' },
+            { label: 'Days old', value: String(getRoastAgeDays(bag.roastDate, today) ?? '–') },
+          ]}
+        />
+        {isBagOpen(bag) && (
+          <>
+            <Divider />
+            <View className="-mb-1 flex-row items-center gap-4">
+              <View className="flex-1">
+                {remaining ? (
+                  <RemainingAmountBar coffee={bag} remaining={remaining} />
+                ) : (
+                  <Typography variant="caption" tone="textMuted">
+                    Weigh the bag to count the cups left.
+                  </Typography>
+                )}
+              </View>
+              <TextButton
+                label={remaining ? 'Correct amount' : 'Set amount'}
+                size="small"
+                onPress={() => setIsSheetVisible(true)}
+              />
+            </View>
+          </>
+        )}
+      </Card>
+      <BottomSheet
+        visible={isSheetVisible}
+        title="How much is left?"
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <WeightCorrectionForm
+          initialWeightG={remaining?.weightG ?? null}
+          onSubmit={remainingG => {
+            onCorrectWeight(remainingG);
+            setIsSheetVisible(false);
+          }}
+        />
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { BagRecord } from '../../domain/records';
+import { joinDetails } from '../../domain/text';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
+
+// A longer name takes more than two lines in the display style.
+const MAX_DISPLAY_NAME_LENGTH = 22;
+
+interface CoffeeTitleProps {
+  bag: BagRecord;
+  onOpenCoffee: (coffeeId: string) => void;
+}
+
+/** A bag's names in a hero header. They link to the coffee's page once the bag has synced. */
+export function CoffeeTitle({ bag, onOpenCoffee }: CoffeeTitleProps): ReactElement {
+  const { coffeeId } = bag;
+  const names = (
+    <View className="max-w-full gap-0.5">
+      <Typography
+        role="heading"
+        variant={bag.beanName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+      >
+        {bag.beanName}
+      </Typography>
+      <View className="flex-row items-center">
+        <Typography tone="textMuted" className="shrink">
+          {joinDetails([bag.roasterName, bag.originCountry])}
+        </Typography>
+        {coffeeId !== null && <Icon icon={ChevronRight} size={16} tone="textMuted" />}
+      </View>
+    </View>
+  );
+  if (coffeeId === null) {
+    return names;
+  }
+  return (
+    <Touchable role="link" onPress={() => onOpenCoffee(coffeeId)} className="max-w-full">
+      {names}
+    </Touchable>
+  );
+}

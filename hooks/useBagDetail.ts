@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { buildWeightCorrection, type BagSummary } from '../domain/bagInventory';
+import { findBestBrew } from '../domain/bestBrew';
+import type { BagFields, BrewRecord } from '../domain/records';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { bagDeleted, bagUpdated } from '../store/records/actions';
+import { selectBrews } from '../store/records/selectors';
+import { useBagSummaries } from './useBagSummaries';
+
+export interface BagDetail {
+  summary: BagSummary;
+  bestBrew: BrewRecord | undefined;
+  /** The bag's brews except `bestBrew`, newest first. */
+  otherBrews: BrewRecord[];
+  correctWeight: (remainingG: number) => void;
+  finishBag: () => void;
+  reopenBag: () => void;
+  deleteBag: () => void;
+}
+
+/** Returns null when the bag is not on this device. */
+export function useBagDetail(bagId: string): BagDetail | null {
+  const dispatch = useAppDispatch();
+  const summary = useBagSummaries().find(({ bag }) => bag.id === bagId);
+  const brews = useAppSelector(selectBrews);
+  const { bestBrew, otherBrews } = useMemo(() => {
+    const bagBrews = brews.filter(brew => brew.bagId === bagId);
+    const best = findBestBrew(bagBrews);
+    return { bestBrew: best, otherBrews: bagBrews.filter(brew => brew !== best) };
+  }, [brews, bagId]);
+
+  function updateBag(changes: Partial<BagFields>): void {
+    dispatch(bagUpdated({ id: bagId, changes }));
+  }
+
+  if (summary === undefined) {
+    return null;
+  }
+  return {
+    summary,
+    bestBrew,
+    otherBrews,
+    correctWeight: remainingG => updateBag(buildWeightCorrection(summary, remainingG)),
+    finishBag: () => updateBag({ finishedAt: new Date().toISOString() }),
+    reopenBag: () => updateBag({ finishedAt: null }),
+    deleteBag: () => dispatch(bagDeleted(bagId)),
+  };
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { v4 as uuidv4 } from 'uuid';
+import { useToast } from '../components/ToastContext';
+import { buildBagTemplate, buildQuickLogBrew, type QuickLogTemplate } from '../domain/quickLog';
+import { usePlatform } from '../platform/PlatformProvider';
+import { useAppStore } from '../store/hooks';
+import { selectDefaultVisibility } from '../store/logbook/selectors';
+import { brewDeleted, brewQuickLogged, UNDO_TIMEOUT_MS } from '../store/records/actions';
+import { selectBrews } from '../store/records/selectors';
+
+const DOUBLE_TAP_INTERVAL_MS = 1000;
+
+interface QuickLog {
+  logTemplate: (template: QuickLogTemplate) => void;
+  /** Opens the brew form instead when the user has no brew to take a recipe from. */
+  logBag: (bagId: string) => void;
+}
+
+export function useQuickLog(): QuickLog {
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const { haptics } = usePlatform();
+  const { showToast } = useToast();
+  const lastLoggedAtMs = useRef(0);
+
+  function logTemplate(template: QuickLogTemplate): void {
+    const now = new Date();
+    if (Math.abs(now.getTime() - lastLoggedAtMs.current) < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    lastLoggedAtMs.current = now.getTime();
+
+    const brewId = uuidv4();
+    const visibility = selectDefaultVisibility(store.getState());
+    store.dispatch(
+      brewQuickLogged({ id: brewId, ...buildQuickLogBrew(template, visibility, now) }),
+    );
+    haptics.playEffect('success');
+    showToast({
+      message: visibility === 'public' ? 'Logged publicly' : 'Brew logged',
+      durationMs: UNDO_TIMEOUT_MS,
+      actions: [
+        { label: 'Edit', onPress: () => navigation.navigate('BrewForm', { brewId }) },
+        { label: 'Undo', onPress: () => store.dispatch(brewDeleted(brewId)) },
+      ],
+    });
+  }
+
+  function logBag(bagId: string): void {
+    const brews = selectBrews(store.getState());
+    if (brews.length === 0) {
+      navigation.navigate('BrewForm', { bagId });
+      return;
+    }
+    logTemplate(buildBagTemplate(brews, bagId));
+  }
+
+  return { logTemplate, logBag };
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { CoffeePickerSheet } from '../../components/brew/CoffeePickerSheet';
+import { BrewedAtField } from '../../components/brew/form/BrewedAtField';
+import { CoffeeField } from '../../components/brew/form/CoffeeField';
+import { MethodField } from '../../components/brew/form/MethodField';
+import { NotesField } from '../../components/brew/form/NotesField';
+import { RatingField } from '../../components/brew/form/RatingField';
+import { RecipeFields } from '../../components/brew/form/RecipeFields';
+import { TagsField } from '../../components/brew/form/TagsField';
+import { VisibilityField } from '../../components/brew/form/VisibilityField';
+import { Button } from '../../components/Button';
+import { DraftNotice } from '../../components/DraftNotice';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import type { BrewFormSource } from '../../domain/brewFormDefaults';
+import { useBrewForm } from '../../hooks/useBrewForm';
+import { useBrewSuggestions } from '../../hooks/useBrewSuggestions';
+import { useRecentBags } from '../../hooks/useRecentBags';
+import type { ScreenProps } from '../../navigation/types';
+
+interface BrewFormProps {
+  header: ReactNode;
+  source: BrewFormSource;
+  /** A bag that the user scanned or typed in while this form was open. */
+  addedBagId: string | undefined;
+}
+
+export function BrewForm({ header, source, addedBagId }: BrewFormProps): ReactElement {
+  const navigation = useNavigation<ScreenProps<'BrewForm'>['navigation']>();
+  const form = useBrewForm(source, brewId => navigation.popTo('BrewDetail', { brewId }));
+  const { control, values } = form;
+  const { bestBrew, suggestedTags } = useBrewSuggestions(values.bagId, values.method);
+  const bags = useRecentBags();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const savedBrew = source.kind === 'edit' ? source.brew : undefined;
+
+  const selectAddedBag = useEffectEvent(form.selectBag);
+  useEffect(() => {
+    if (addedBagId !== undefined) {
+      selectAddedBag(addedBagId);
+    }
+  }, [addedBagId]);
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label="Save brew" disabled={!form.canSave} onPress={form.submitForm} />}
+    >
+      {form.draftStatus === 'restored' && <DraftNotice onDiscard={form.discardDraft} />}
+      {form.draftStatus === 'available' && (
+        <Notice
+          variant="neutral"
+          icon={History}
+          title="You have an earlier draft"
+          message="Changes here replace it."
+          action={{ label: 'Resume', onPress: form.restoreDraft }}
+        />
+      )}
+      <CoffeeField coffee={form.coffee} onPress={() => setIsPickerVisible(true)} />
+      <MethodField value={values.method} onChange={form.selectMethod} />
+      <RecipeFields control={control} bestBrew={bestBrew} onEdit={form.markFieldEdited} />
+      <RatingField control={control} />
+      <TagsField control={control} suggestedTags={suggestedTags} />
+      <NotesField control={control} savedPhoto={savedBrew} />
+      <VisibilityField
+        control={control}
+        initialVisibility={form.initialVisibility}
+        savedVisibility={savedBrew?.visibility}
+      />
+      <BrewedAtField control={control} savedBrewedAt={savedBrew?.brewedAt} />
+      <CoffeePickerSheet
+        visible={isPickerVisible}
+        bags={bags}
+        selectedBagId={values.bagId}
+        onSelect={bag => form.selectBag(bag.id)}
+        onScan={() => navigation.navigate('Scan')}
+        onEnterManually={() => navigation.navigate('CoffeeReview')}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </Screen>
+  );
+}
