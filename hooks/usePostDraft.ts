@@ -1,0 +1,75 @@
+import { shallowEqual } from 'react-redux';
+import {
+  createPostDraft,
+  postDraftSchema,
+  validatePostDraft,
+  type DraftAttachment,
+  type PostDraft,
+  type PostDraftErrors,
+} from '../domain/postDraft';
+import { usePlatform } from '../platform/PlatformProvider';
+import { publishPost, selectDraftAttachment } from '../store/feed/publishPost';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useDraftState } from './useDraftState';
+
+interface PostDraftEditor {
+  draft: PostDraft;
+  attachment: DraftAttachment;
+  errors: PostDraftErrors;
+  updateDraft: (changes: Partial<Omit<PostDraft, 'id' | 'photo'>>) => void;
+  /** Keeps a copy of a library photo with the draft. Rejects when the file is unreadable. */
+  choosePhoto: () => Promise<void>;
+  removePhoto: () => void;
+  discardDraft: () => void;
+  /** Rejects with an ApiError and keeps the draft. */
+  publishDraft: () => Promise<void>;
+}
+
+/** Sharing a brew has its own draft, so it never replaces a post that the user began in Feed. */
+export function usePostDraft(sharedBrewId: string | null): PostDraftEditor {
+  const dispatch = useAppDispatch();
+  const { crashReporter, files, imageResizer, photoPicker } = usePlatform();
+  const { draft, updateDraft, resetDraft } = useDraftState(
+    `post.${sharedBrewId ?? 'new'}`,
+    postDraftSchema,
+    () => createPostDraft(sharedBrewId),
+  );
+  const attachment = useAppSelector(state => selectDraftAttachment(state, draft), shallowEqual);
+
+  function deletePhotoFile(): void {
+    if (draft.photo !== null) {
+      files.deletePhoto(draft.photo.fileName).catch(crashReporter.reportError);
+    }
+  }
+
+  async function choosePhoto(): Promise<void> {
+    const pickedUri = await photoPicker.pickPhoto();
+    if (pickedUri !== null) {
+      const { uri, width, height } = await imageResizer.resizePhoto(pickedUri);
+      updateDraft({ photo: { fileName: await files.persistPhoto(uri), width, height } });
+      deletePhotoFile();
+    }
+  }
+
+  function discardDraft(): void {
+    resetDraft();
+    deletePhotoFile();
+  }
+
+  return {
+    draft,
+    attachment,
+    errors: validatePostDraft(draft, attachment),
+    updateDraft,
+    choosePhoto,
+    removePhoto: () => {
+      updateDraft({ photo: null });
+      deletePhotoFile();
+    },
+    discardDraft,
+    publishDraft: async () => {
+      await dispatch(publishPost(draft));
+      discardDraft();
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { useBlockUser } from '../../hooks/useBlockUser';
+import type { UserSummary } from '../../services/api/generated';
+import { useOnlineAction } from '../useOnlineAction';
+
+interface BlockUserSheetProps {
+  user: UserSummary;
+  visible: boolean;
+  onClose: () => void;
+  onBlocked?: () => void;
+}
+
+export function BlockUserSheet({
+  user,
+  visible,
+  onClose,
+  onBlocked,
+}: BlockUserSheetProps): ReactElement {
+  const blockUser = useBlockUser();
+  const { runAction } = useOnlineAction();
+
+  async function confirmBlock(): Promise<void> {
+    await blockUser(user.id);
+    onBlocked?.();
+  }
+
+  return (
+    <ConfirmationSheet
+      visible={visible}
+      title={`Block @${user.handle}?`}
+      message="You won't see each other's posts, comments or profiles. We won't tell them, and you can unblock them in Settings."
+      confirmLabel="Block"
+      onConfirm={() => runAction(confirmBlock, `Blocked @${user.handle}`)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement, Ref } from 'react';
+import { View, type TextInput } from 'react-native';
+import { BareTextInput } from '../../components/BareTextInput';
+import { IconButton } from '../../components/IconButton';
+import { CharacterCounter } from '../../components/post/CharacterCounter';
+import { useToast } from '../../components/ToastContext';
+import { MAX_COMMENT_LENGTH } from '../../domain/post';
+import { countCodePoints } from '../../domain/text';
+import { useCommentDraft } from '../../hooks/useCommentDraft';
+import { useOnlineAction } from '../useOnlineAction';
+
+const MIN_COUNTED_LENGTH = 400;
+
+interface CommentBarProps {
+  postId: string;
+  inputRef: Ref<TextInput>;
+  onSent: () => void;
+}
+
+export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): ReactElement {
+  const { text, isValid, setText, sendComment } = useCommentDraft(postId);
+  const { isRunning, runAction } = useOnlineAction();
+  const { hideToast } = useToast();
+
+  function handleChangeText(nextText: string): void {
+    // The Retry of an earlier failure would send the old text.
+    hideToast();
+    setText(nextText);
+  }
+
+  return (
+    <>
+      {countCodePoints(text) >= MIN_COUNTED_LENGTH && (
+        <CharacterCounter text={text} maxLength={MAX_COMMENT_LENGTH} />
+      )}
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1 rounded-hero border border-border bg-surface">
+          <BareTextInput
+            ref={inputRef}
+            aria-label="Comment"
+            placeholder="Add a comment…"
+            value={text}
+            onChangeText={handleChangeText}
+            readOnly={isRunning}
+            multiline
+            className="max-h-32 px-4 py-3"
+          />
+        </View>
+        <IconButton
+          icon={ArrowUp}
+          label="Send comment"
+          variant="accent"
+          disabled={!isValid}
+          loading={isRunning}
+          onPress={() => runAction(() => sendComment().then(onSent))}
+          className="mb-px"
+        />
+      </View>
+    </>
+  );
+}
