@@ -1,4 +1,10 @@
-import type { PostType, ReportCount, ReportReason, User } from '../services/api/generated';
+import type {
+  PostType,
+  ReportCount,
+  ReportQueue,
+  ReportReason,
+  User,
+} from '../services/api/generated';
 import { buildTextSchema } from './fieldSchemas';
 import { joinDetails } from './text';
 
@@ -50,4 +56,9 @@ export function formatReportReasons(reports: readonly ReportCount[]): string {
   return joinDetails(
     reports.map(({ reason, count }) => `${REPORT_REASON_LABELS[reason]} ×${count}`),
   );
+}
+
+/** Counts the posts and comments that await a curator's decision. */
+export function countOpenItems({ posts, comments }: ReportQueue): number {
+  return posts.length + comments.length;
 }
