@@ -107,6 +107,10 @@ export const recordsReducer = createReducer(buildRecordsState(), builder => {
       const bags = payload.bags.map(bag => createBagRecord(bag, meta.timeMs));
       const brews = payload.brews.map(brew => createBrewRecord(brew, meta.timeMs));
       bagAdapter.addMany(state.bags, bags);
+      tombstoneAdapter.removeMany(
+        state.tombstones,
+        bags.map(bag => bag.id),
+      );
       brewAdapter.addMany(state.brews, brews);
     })
     .addCase(syncResponseReceived, (state, { payload }) => applySyncResponse(state, payload))

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { BagFan } from '../../components/coffee/BagFan';
+import { Typography } from '../../components/Typography';
+import type { CoffeeNames } from '../../domain/bag';
+
+interface ImportHeadingProps {
+  title: string;
+  message?: string;
+  /** The last three are drawn. Without any, the illustration shows sample bags. */
+  bags?: readonly CoffeeNames[];
+}
+
+export function ImportHeading({ title, message, bags = [] }: ImportHeadingProps): ReactElement {
+  return (
+    <View className="items-center gap-2 pt-3">
+      <BagFan coffees={bags.length > 0 ? bags.slice(-3).reverse() : undefined} height={132} />
+      <Typography role="heading" aria-live="polite" variant="title" className="text-center">
+        {title}
+      </Typography>
+      {message !== undefined && (
+        <Typography tone="textMuted" className="mb-1 max-w-80 text-center">
+          {message}
+        </Typography>
+      )}
+    </View>
+  );
+}
