@@ -1,13 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { IMAGE_FIELD_NAME } from '../platform/uploader';
-import type {
-  Credentials,
-  Photo,
-  Session,
-  SyncRequest,
-  SyncResponse,
-  UserUpdate,
-} from '../services/api/generated';
+import type { Photo, SyncRequest, SyncResponse } from '../services/api/generated';
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -50,23 +43,4 @@ export class ApiClient {
     }
     return JSON.parse(text || 'null');
   }
-}
-
-export interface Account {
-  id: string;
-  token: string;
-  api: ApiClient;
-}
-
-/** Signs up and completes the profile. */
-export async function createAccount(
-  apiUrl: string,
-  credentials: Credentials,
-  profile: UserUpdate,
-): Promise<Account> {
-  const guest = new ApiClient(apiUrl);
-  const { token, user } = await guest.request<Session>('POST', '/auth/signup', credentials);
-  const api = new ApiClient(apiUrl, token);
-  await api.request('PATCH', '/me', profile);
-  return { id: user.id, token, api };
 }

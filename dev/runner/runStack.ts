@@ -8,9 +8,14 @@ import { REPOSITORY_ROOT, type Stack } from './stack';
 
 const STARTUP_TIMEOUT_MS = 120_000;
 
-async function prepareStack(stack: Stack): Promise<void> {
+interface StackOptions {
+  resetsDatabase: boolean;
+  onReady: () => Promise<void>;
+}
+
+async function prepareStack(stack: Stack, resetsDatabase: boolean): Promise<void> {
   await checkPrerequisites(stack);
-  if (stack.name === 'e2e') {
+  if (resetsDatabase) {
     await dropDatabase(stack.databaseUrl);
   }
   await createDatabaseIfMissing(stack.databaseUrl);
@@ -46,10 +51,10 @@ function startProcesses(stack: Stack): ConcurrentlyResult {
  * Starts the stack, calls `onReady` once it accepts connections, and exits when Ctrl-C or a
  * failure has stopped every child process.
  */
-export async function runStack(stack: Stack, onReady: () => Promise<void>): Promise<void> {
+export async function runStack(stack: Stack, options: StackOptions): Promise<void> {
   let processes: ConcurrentlyResult | undefined;
   try {
-    await prepareStack(stack);
+    await prepareStack(stack, options.resetsDatabase);
     processes = startProcesses(stack);
     processes.result.then(
       () => process.exit(),
@@ -59,7 +64,7 @@ export async function runStack(stack: Stack, onReady: () => Promise<void>): Prom
       resources: [`tcp:localhost:${stack.apiPort}`, `tcp:localhost:${stack.metroPort}`],
       timeout: STARTUP_TIMEOUT_MS,
     });
-    await onReady();
+    await options.onReady();
   } catch (error) {
     console.error(error instanceof Error ? error.message : error);
     process.exitCode = 1;

@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { createAccount, type Account } from '../../dev/apiClient';
+import { ApiClient } from '../../dev/apiClient';
 import { runServerCommand } from '../../dev/runner/apiServer';
 import { getCodePath } from '../../dev/runner/smtpSink';
+import type { Session } from '../../services/api/generated';
 import { API_URL, TARGET_STACK } from './targetStack';
 
 export interface TestIdentity {
@@ -13,7 +14,11 @@ export interface TestIdentity {
   displayName: string;
 }
 
-export type TestUser = TestIdentity & Account;
+export interface TestUser extends TestIdentity {
+  id: string;
+  token: string;
+  api: ApiClient;
+}
 
 /** Tests share one database, so every name that a test searches for needs such a suffix. */
 export function createUniqueSuffix(): string {
@@ -34,7 +39,11 @@ export function buildIdentity(): TestIdentity {
 export async function createTestUser(): Promise<TestUser> {
   const identity = buildIdentity();
   const { email, password, ...profile } = identity;
-  return { ...identity, ...(await createAccount(API_URL, { email, password }, profile)) };
+  const guest = new ApiClient(API_URL);
+  const { token, user } = await guest.request<Session>('POST', '/auth/signup', { email, password });
+  const api = new ApiClient(API_URL, token);
+  await api.request('PATCH', '/me', profile);
+  return { ...identity, id: user.id, token, api };
 }
 
 export async function createTestCurator(): Promise<TestUser> {
