@@ -11,6 +11,7 @@ CREATE TABLE posts (
     comment_count     integer NOT NULL DEFAULT 0 CHECK (comment_count >= 0),
     -- Moderation, withdrawal and deletion are independent, so undoing one never undoes another.
     moderation        text NOT NULL DEFAULT 'none' CHECK (moderation IN ('none', 'under_review', 'hidden')),
+    moderated_at      timestamptz,
     withdrawn_at      timestamptz,
     deleted_at        timestamptz,
     status            text NOT NULL GENERATED ALWAYS AS (
@@ -35,6 +36,7 @@ CREATE INDEX posts_coffee_id_idx ON posts (coffee_id, created_at, id) WHERE coff
 CREATE INDEX posts_photo_key_idx ON posts (photo_key) WHERE photo_key IS NOT NULL;
 CREATE INDEX posts_timeline_idx ON posts (created_at, id) WHERE status = 'visible';
 CREATE INDEX posts_ranking_idx ON posts (engagement_tier, created_at) WHERE status = 'visible';
+CREATE INDEX posts_moderated_idx ON posts (moderated_at) WHERE moderation = 'hidden';
 
 CREATE TABLE comments (
     id         uuid PRIMARY KEY,

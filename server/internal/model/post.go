@@ -49,6 +49,7 @@ type Post struct {
 	LikeCount    int
 	CommentCount int
 	Moderation   Moderation `gorm:"default:none"`
+	ModeratedAt  *time.Time
 	WithdrawnAt  *time.Time
 	DeletedAt    *time.Time
 	Status       PostStatus `gorm:"->"`

@@ -6,10 +6,14 @@
 package visibility
 
 import (
+	"database/sql"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"peaberry/api"
+	"peaberry/internal/apperror"
 	"peaberry/internal/model"
 )
 
@@ -25,15 +29,24 @@ func NewViewer(user model.User) Viewer {
 	return Viewer{ID: user.ID, IsCurator: user.Role == model.RoleCurator}
 }
 
+// CheckCurator returns a forbidden error unless the viewer is a curator.
+func (v Viewer) CheckCurator() error {
+	if !v.IsCurator {
+		return apperror.New(api.ErrorCodeForbidden, "operation requires role curator")
+	}
+	return nil
+}
+
 // Scope restricts a query; pass it to gorm.DB.Scopes.
 type Scope = func(*gorm.DB) *gorm.DB
 
-// newScope returns a Scope for condition, in which @viewer stands for the viewer's id.
 func newScope(viewer Viewer, condition string) Scope {
 	return func(db *gorm.DB) *gorm.DB {
-		return db.Where(clause.NamedExpr{
-			SQL:  "(" + condition + ")",
-			Vars: []any{map[string]any{"viewer": viewer.ID}},
-		})
+		return db.Where(bindViewer(viewer, "("+condition+")"))
 	}
+}
+
+// bindViewer returns fragment with the viewer's id bound to each @viewer.
+func bindViewer(viewer Viewer, fragment string) clause.Expression {
+	return clause.NamedExpr{SQL: fragment, Vars: []any{sql.Named("viewer", viewer.ID)}}
 }

@@ -1,0 +1,41 @@
+-- The 50 highest-scoring posts of the last 168 hours, found without scoring them all.
+--
+-- A post in engagement tier t has a numerator below 2^(t+1). The 50th best score among any sample
+-- is a lower bound for the real 50th score, so a post can be ranked only while
+-- 2^(t+1) / (hours + 2)^1.5 exceeds that bound. That gives each tier a maximum age to scan, and
+-- the result is exact.
+WITH scored AS NOT MATERIALIZED (
+    SELECT
+        id,
+        engagement_tier,
+        created_at,
+        -- date_part returns float8, whose power function is far faster than that of numeric.
+        (like_count + 2 * comment_count + 1)
+            / power(date_part('epoch', CAST(@now AS timestamptz) - created_at) / 3600 + 2, 1.5) AS score
+    FROM (@visiblePosts) AS posts
+    WHERE created_at BETWEEN CAST(@now AS timestamptz) - interval '168 hours' AND @now
+),
+tiers AS NOT MATERIALIZED (
+    SELECT generate_series(0, 30) AS tier
+),
+lower_bound AS (
+    SELECT newest.score
+    FROM tiers, LATERAL (
+        SELECT score FROM scored WHERE engagement_tier = tier ORDER BY created_at DESC LIMIT 50
+    ) AS newest
+    ORDER BY newest.score DESC
+    OFFSET 49 LIMIT 1
+)
+SELECT best.id, best.score
+FROM tiers, LATERAL (
+    SELECT id, score
+    FROM scored
+    -- With fewer than 50 posts the bound is NULL, which least ignores.
+    WHERE engagement_tier = tier AND created_at >= CAST(@now AS timestamptz) - interval '1 hour' * least(
+        168, power(2 ^ (tier + 1) / (SELECT score FROM lower_bound), 1 / 1.5) - 2
+    )
+    ORDER BY score DESC, id
+    LIMIT 50
+) AS best
+ORDER BY best.score DESC, best.id
+LIMIT 50
