@@ -1,7 +1,8 @@
 import { addMonths, addYears, endOfMonth, endOfYear, startOfMonth, startOfYear } from 'date-fns';
-import { buildCoffeeKey, type Bag } from './bag';
-import { METHOD_LABELS, type Brew } from './brew';
+import { buildCoffeeKey } from './bag';
+import { METHOD_LABELS } from './brew';
 import { buildNameKey, collapseWhitespace } from './names';
+import type { BagRecord, BrewRecord } from './records';
 
 /** A period with fewer brews shows no figures. */
 export const MIN_INSIGHT_BREW_COUNT = 3;
@@ -83,7 +84,10 @@ function mergeSpellings(tallies: Iterable<Tally>): Tally[] {
   return [...talliesByKey.values()];
 }
 
-function tallyRatings(brews: readonly Brew[], getName: (brew: Brew) => string): Map<string, Tally> {
+function tallyRatings(
+  brews: readonly BrewRecord[],
+  getName: (brew: BrewRecord) => string,
+): Map<string, Tally> {
   const tallies = new Map<string, Tally>();
   for (const brew of brews) {
     if (brew.rating !== null) {
@@ -103,9 +107,9 @@ function rankByRating(tallies: Iterable<Tally>): RankingEntry[] {
 }
 
 function rankBagAttribute(
-  bags: readonly Bag[],
+  bags: readonly BagRecord[],
   talliesByBagId: Map<string, Tally>,
-  listNames: (bag: Bag) => string[],
+  listNames: (bag: BagRecord) => string[],
 ): RankingEntry[] {
   return rankByRating(
     bags.flatMap(bag => {
@@ -116,11 +120,11 @@ function rankBagAttribute(
 }
 
 /** A blend counts toward each of its countries. */
-function listCountries(bag: Bag): string[] {
+function listCountries(bag: BagRecord): string[] {
   return (bag.originCountry ?? '').split(',').map(collapseWhitespace).filter(Boolean);
 }
 
-function countFlavours(brews: readonly Brew[]): FlavourCount[] {
+function countFlavours(brews: readonly BrewRecord[]): FlavourCount[] {
   const tallies = new Map<string, Tally>();
   for (const brew of brews) {
     for (const tag of brew.tags) {
@@ -133,7 +137,7 @@ function countFlavours(brews: readonly Brew[]): FlavourCount[] {
     .slice(0, MAX_FLAVOUR_COUNT);
 }
 
-function countBrewsByDay(brews: readonly Brew[]): Map<number, number> {
+function countBrewsByDay(brews: readonly BrewRecord[]): Map<number, number> {
   const counts = new Map<number, number>();
   for (const brew of brews) {
     const dayKey = getDayKey(new Date(brew.brewedAt));
@@ -142,7 +146,7 @@ function countBrewsByDay(brews: readonly Brew[]): Map<number, number> {
   return counts;
 }
 
-function filterByPeriod(brews: readonly Brew[], period: Period): Brew[] {
+function filterByPeriod(brews: readonly BrewRecord[], period: Period): BrewRecord[] {
   const start = period.start.toISOString();
   const end = period.end.toISOString();
   return brews.filter(brew => brew.brewedAt >= start && brew.brewedAt <= end);
@@ -150,8 +154,8 @@ function filterByPeriod(brews: readonly Brew[], period: Period): Brew[] {
 
 /** Summarizes the brews of `period`, or all brews when it is null. */
 export function computeInsights(
-  allBrews: readonly Brew[],
-  allBags: readonly Bag[],
+  allBrews: readonly BrewRecord[],
+  allBags: readonly BagRecord[],
   period: Period | null,
 ): Insights {
   const brews = period ? filterByPeriod(allBrews, period) : allBrews;

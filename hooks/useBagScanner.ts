@@ -17,7 +17,8 @@ interface BagScanner {
   cancelScan: () => void;
 }
 
-export function useBagScanner(side: keyof BagScans): BagScanner {
+/** With `retriedScanId`, the outcome replaces that scan and keeps its id. */
+export function useBagScanner(side: keyof BagScans, retriedScanId?: string): BagScanner {
   const { imageResizer } = usePlatform();
   const dispatch = useAppDispatch();
   const [sendPhoto] = useScanPhotoMutation();
@@ -42,7 +43,7 @@ export function useBagScanner(side: keyof BagScans): BagScanner {
         return null;
       }
       const scan: Scan = {
-        id: createUuid(),
+        id: retriedScanId ?? createUuid(),
         photoUri: photo.uri,
         barcode,
         result: data ?? null,

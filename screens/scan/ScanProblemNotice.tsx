@@ -14,7 +14,7 @@ interface ScanProblemNoticeProps {
 
 /** Says why `scan` filled no field. Renders nothing for a scan that found text. */
 export function ScanProblemNotice({ side, scan }: ScanProblemNoticeProps): ReactElement | null {
-  const { pendingPhotoUri, scanPhoto } = useBagScanner(side);
+  const { pendingPhotoUri, scanPhoto } = useBagScanner(side, scan.id);
   const { showToast } = useToast();
 
   function retryScan(): void {

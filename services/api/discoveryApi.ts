@@ -1,3 +1,4 @@
+import { cursorPagingOptions, type CursorParams } from './cursorPaging';
 import { generatedApi, type PublicBrewPage } from './generated';
 
 export const discoveryApi = generatedApi
@@ -12,11 +13,11 @@ export const discoveryApi = generatedApi
   })
   .injectEndpoints({
     endpoints: build => ({
-      getUserBrewPages: build.infiniteQuery<PublicBrewPage, string, string | null>({
-        infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.nextCursor },
+      getUserBrewPages: build.infiniteQuery<PublicBrewPage, string, CursorParams>({
+        infiniteQueryOptions: cursorPagingOptions,
         query: ({ queryArg: userId, pageParam }) => ({
           url: `/users/${userId}/brews`,
-          params: { cursor: pageParam ?? undefined },
+          params: pageParam,
         }),
         providesTags: ['Profile'],
       }),
