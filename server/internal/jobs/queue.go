@@ -25,14 +25,13 @@ const (
 
 // Queue adds jobs for the workers that share its name.
 type Queue struct {
-	redis  *redis.Client
 	client *asynq.Client
 	name   string
 }
 
 // NewQueue returns the Queue called name.
 func NewQueue(redisClient *redis.Client, name string) *Queue {
-	return &Queue{redis: redisClient, client: asynq.NewClientFromRedisClient(redisClient), name: name}
+	return &Queue{client: asynq.NewClientFromRedisClient(redisClient), name: name}
 }
 
 // EnqueueCodeMail schedules the mail for a requested one-time code.

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"peaberry/internal/account"
@@ -28,19 +29,20 @@ const (
 
 // Worker runs the jobs of Queue.
 type Worker struct {
-	Queue    *Queue
-	DB       *gorm.DB
-	Auth     *auth.Service
-	Accounts *account.Service
-	Media    *media.Service
-	Logger   *slog.Logger
+	Queue        *Queue
+	RedisOptions redis.Options
+	DB           *gorm.DB
+	Auth         *auth.Service
+	Accounts     *account.Service
+	Media        *media.Service
+	Logger       *slog.Logger
 }
 
 // Run processes jobs until ctx ends, then waits for the running ones. It schedules a cleanup now
 // and every hour. It needs no connection to start, and resumes by itself after a Redis outage.
 func (w Worker) Run(ctx context.Context) error {
-	logger := asynqLogger{w.Logger}
-	server := asynq.NewServerFromRedisClient(w.Queue.redis, asynq.Config{
+	connector, logger := redisConnector{w.RedisOptions}, asynqLogger{w.Logger}
+	server := asynq.NewServer(connector, asynq.Config{
 		Concurrency:              workerConcurrency,
 		Queues:                   map[string]int{w.Queue.name: 1},
 		TaskCheckInterval:        pollInterval,
@@ -58,7 +60,7 @@ func (w Worker) Run(ctx context.Context) error {
 	}
 	defer server.Shutdown()
 
-	scheduler := asynq.NewSchedulerFromRedisClient(w.Queue.redis, &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
+	scheduler := asynq.NewScheduler(connector, &asynq.SchedulerOpts{Logger: logger, LogLevel: asynq.WarnLevel})
 	if _, err := scheduler.Register(cleanupSchedule, w.Queue.newCleanupTask()); err != nil {
 		return fmt.Errorf("schedule cleanup: %w", err)
 	}

@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"log/slog"
 	"os"
+
+	"github.com/redis/go-redis/v9"
 )
 
 // asynqLogger adapts slog to asynq.Logger.
@@ -19,4 +21,13 @@ func (l asynqLogger) Error(values ...any) { l.logger.Error(fmt.Sprint(values...)
 func (l asynqLogger) Fatal(values ...any) {
 	l.Error(values...)
 	os.Exit(1)
+}
+
+// redisConnector adapts redis.Options to asynq.RedisConnOpt.
+type redisConnector struct {
+	options redis.Options
+}
+
+func (c redisConnector) MakeRedisClient() any {
+	return redis.NewClient(&c.options)
 }

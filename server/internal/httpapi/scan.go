@@ -1,0 +1,7 @@
+package httpapi
+
+type scanHandlers struct{}
+
+func newScanHandlers(Dependencies) scanHandlers {
+	return scanHandlers{}
+}
