@@ -31,7 +31,7 @@ test.each([
 ])('the $actionName action turns $value into $expected', ({ actionName, value, expected }) => {
   const { onChange } = renderRatingInput(value);
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } });
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
 
   expect(onChange).toHaveBeenCalledWith(expected);
 });

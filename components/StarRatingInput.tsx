@@ -34,7 +34,8 @@ export function StarRatingInput({
   return (
     <View
       accessible
-      role="slider"
+      // Unlike role="slider", this sets the trait that VoiceOver needs to adjust the value.
+      accessibilityRole="adjustable"
       aria-label="Rating"
       aria-valuetext={value === null ? 'Not rated' : formatStarLabel(value)}
       accessibilityActions={ADJUST_ACTIONS}

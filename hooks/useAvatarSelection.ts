@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useUploadPhotoMutation } from '../services/api/uploadApi';
 
+/** The stored avatar, a newly chosen file, or neither. */
 interface AvatarSource {
-  /** Null while a chosen photo has not been uploaded. */
   avatarKey: string | null;
   uri: string | null;
 }
@@ -12,7 +12,7 @@ export interface AvatarSelection extends AvatarSource {
   /** Rejects when the chosen file cannot be read as an image. */
   choosePhoto: () => Promise<void>;
   removePhoto: () => void;
-  /** Uploads a chosen photo once, and resolves to the media key of the selection. */
+  /** Resolves to the media key of the selection. A chosen file is uploaded only once. */
   uploadPhoto: () => Promise<string | null>;
 }
 
@@ -20,6 +20,7 @@ export function useAvatarSelection(initialAvatarKey: string | null): AvatarSelec
   const { photoPicker, imageResizer } = usePlatform();
   const [sendUpload] = useUploadPhotoMutation();
   const [source, setSource] = useState<AvatarSource>({ avatarKey: initialAvatarKey, uri: null });
+  const lastUpload = useRef<AvatarSource | null>(null);
 
   async function choosePhoto(): Promise<void> {
     const pickedUri = await photoPicker.pickPhoto();
@@ -30,12 +31,14 @@ export function useAvatarSelection(initialAvatarKey: string | null): AvatarSelec
   }
 
   async function uploadPhoto(): Promise<string | null> {
-    if (source.avatarKey !== null || source.uri === null) {
+    if (source.uri === null) {
       return source.avatarKey;
     }
-    const { key } = await sendUpload(source.uri).unwrap();
-    setSource({ ...source, avatarKey: key });
-    return key;
+    if (lastUpload.current?.uri !== source.uri) {
+      const { key } = await sendUpload(source.uri).unwrap();
+      lastUpload.current = { avatarKey: key, uri: source.uri };
+    }
+    return lastUpload.current.avatarKey;
   }
 
   return {
