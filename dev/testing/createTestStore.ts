@@ -8,6 +8,7 @@ import { connectApi } from '../api/connectApi';
 import { createTestApi, type TestApi } from '../api/createTestApi';
 import { buildBag, buildUser } from './builders';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
+import { FakeWebSocket } from './FakeWebSocket';
 import { waitForState } from './waitForState';
 
 export interface TestStoreOptions {
@@ -80,6 +81,7 @@ export async function createTestStore(options: TestStoreOptions = {}): Promise<T
   }
   previousStore?.dispose();
   connectApi(api, platform);
+  FakeWebSocket.installGlobal();
 
   const store = createStore(platform);
   storeByPlatform.set(platform, store);
