@@ -2,6 +2,7 @@ import type { CameraPermissionStatus } from '../../platform/camera';
 
 /** State of the simulated phone. preview.html and the end-to-end tests write it to localStorage. */
 export interface DeviceSettings {
+  airplaneMode: 'on' | 'off';
   cameraBarcode: string;
   cameraImageUri: string;
   cameraPermission: CameraPermissionStatus;

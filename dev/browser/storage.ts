@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import type { TokenStore } from '../../platform/tokenStore';
-import { getSettingKey, readSetting, writeSetting } from './deviceSettings';
+
+const TOKEN_KEY = 'keystore.token';
 
 export function openStorage(namespace: string): KeyValueStorage {
   const prefix = `storage.${namespace}/`;
@@ -20,7 +21,7 @@ export function openStorage(namespace: string): KeyValueStorage {
 }
 
 export const tokenStore: TokenStore = {
-  loadToken: async () => readSetting('sessionToken'),
-  saveToken: async token => writeSetting('sessionToken', token),
-  clearToken: async () => localStorage.removeItem(getSettingKey('sessionToken')),
+  loadToken: async () => localStorage.getItem(TOKEN_KEY),
+  saveToken: async token => localStorage.setItem(TOKEN_KEY, token),
+  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
 };

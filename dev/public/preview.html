@@ -69,10 +69,14 @@
         >Or a photo of your own <input name="cameraImageUri" type="file" accept="image/*"
       /></label>
       <label>Barcode in view <input name="cameraBarcode" inputmode="numeric" /></label>
-      <p>
-        The terminal lists the test logins and prints one-time codes. To go offline, use the Network
-        panel of the browser's developer tools.
-      </p>
+      <label
+        >Airplane mode
+        <select name="airplaneMode">
+          <option value="off">Off</option>
+          <option value="on">On</option>
+        </select></label
+      >
+      <p>The terminal lists the test logins and prints one-time codes.</p>
     </form>
     <script>
       const form = document.querySelector('form');
@@ -80,6 +84,7 @@
       function showSettings() {
         form.cameraPermission.value =
           localStorage.getItem('device.cameraPermission') ?? 'undetermined';
+        form.airplaneMode.value = localStorage.getItem('device.airplaneMode') ?? 'off';
         form.cameraBarcode.value = localStorage.getItem('device.cameraBarcode');
       }
 

@@ -31,12 +31,24 @@ export async function openDevice(
   return page;
 }
 
+// Chromium resets navigator.onLine on a reload; the airplaneMode setting survives one.
+async function setAirplaneMode(page: Page, mode: DeviceSettings['airplaneMode']): Promise<void> {
+  await page.context().setOffline(mode === 'on');
+  await page.evaluate(
+    ({ key, value }) => {
+      localStorage.setItem(key, value);
+      window.dispatchEvent(new Event('storage'));
+    },
+    { key: getSettingKey('airplaneMode'), value: mode },
+  );
+}
+
 export function goOffline(page: Page): Promise<void> {
-  return page.context().setOffline(true);
+  return setAirplaneMode(page, 'on');
 }
 
 export function goOnline(page: Page): Promise<void> {
-  return page.context().setOffline(false);
+  return setAirplaneMode(page, 'off');
 }
 
 /** Reloads the app with its storage kept. Like an installed app, it also starts while offline. */
