@@ -1,0 +1,92 @@
+package labelparser
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+)
+
+// rowKind sets aside the rows that rarely hold a name.
+type rowKind int
+
+const (
+	// kindHeading is any short row of no other kind.
+	kindHeading rowKind = iota
+	kindWebAddress
+	kindKeyValue
+	kindSentence
+	kindFlavors
+)
+
+const (
+	minSentenceTokenCount = 4
+	maxHeadingTokenCount  = 8
+)
+
+var (
+	domainPattern = regexp.MustCompile(`(?i)(?:www[. ]?)?([a-z0-9][a-z0-9-]{2,})\.` +
+		`(coffee|cafe|com|co|net|org|shop|store|eu|us|ca|uk|ie|de|at|ch|fr|be|nl|es|pt|it|dk|se|no|fi|pl|cz|sk|hu|ro|lt|lv|ee|gr|in|id|jp|kr|sg|au|nz|br|mx)\b`)
+	wwwPattern    = regexp.MustCompile(`(?i)\bwww[. ]([a-z0-9-]{3,})()`)
+	handlePattern = regexp.MustCompile(`(?i)@ ?([a-z][a-z0-9_.]{3,})()`)
+
+	sharedDomainPattern = regexp.MustCompile(`(?i)^(gmail|hotmail|outlook|yahoo|instagram|facebook|twitter|fairtrade|rainforest-alliance)`)
+)
+
+func classifyRows(rows []*row) {
+	for _, current := range rows {
+		current.kind = classifyRow(current)
+	}
+	// The last row of a paragraph can be as short as a heading.
+	for _, current := range rows {
+		startsInLowerCase := strings.IndexFunc(current.Text, unicode.IsLower) == 0
+		continuesSentence := current.sharesBlockWith(current.above) && current.above.kind == kindSentence
+		if current.kind == kindHeading && continuesSentence && (startsInLowerCase || strings.HasSuffix(current.Text, ".")) {
+			current.kind = kindSentence
+		}
+	}
+}
+
+func classifyRow(current *row) rowKind {
+	switch {
+	case findWebName(current.Text) != "":
+		return kindWebAddress
+	case current.tokens[0].isKey || current.tokens[0].field != fieldNone:
+		return kindKeyValue
+	case isFlavorList(current.tokens):
+		return kindFlavors
+	case isSentence(current.tokens):
+		return kindSentence
+	default:
+		return kindHeading
+	}
+}
+
+// isFlavorList needs two flavors, because many names contain one.
+func isFlavorList(tokens tokenList) bool {
+	flavorCount := tokens.countCategory(categoryFlavor)
+	return flavorCount >= 2 && 2*flavorCount >= len(tokens.removeCategory(categoryConnector))
+}
+
+func isSentence(tokens tokenList) bool {
+	if len(tokens) < minSentenceTokenCount {
+		return false
+	}
+	lowerCaseCount := tokens.countFunc(func(t *token) bool { return t.isUnknownWord() && t.text == strings.ToLower(t.text) })
+	isLong := len(tokens) > maxHeadingTokenCount && tokens.countFunc((*token).startsSegment) < 2
+	return isLong || tokens.hasCategory(categorySentenceWord) || lowerCaseCount >= 3
+}
+
+// findWebName returns the owner's name in a web address, an e-mail address or a social media handle.
+func findWebName(lineText string) string {
+	for _, pattern := range []*regexp.Regexp{domainPattern, wwwPattern, handlePattern} {
+		match := pattern.FindStringSubmatch(strings.ToLower(lineText))
+		if match == nil || sharedDomainPattern.MatchString(match[1]) || !strings.ContainsFunc(match[1], unicode.IsLetter) {
+			continue
+		}
+		if match[2] == "coffee" {
+			return match[1] + " coffee"
+		}
+		return match[1]
+	}
+	return ""
+}

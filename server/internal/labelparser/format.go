@@ -1,0 +1,54 @@
+package labelparser
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+
+	"golang.org/x/text/cases"
+	"golang.org/x/text/language"
+)
+
+// respelledCategories hold proper names and name parts, whose spelling replaces the text read.
+var respelledCategories = []category{
+	categoryCountry, categoryRegion, categoryVariety, categoryRoasterWord, categoryCompanyWord, categoryFarmWord, categoryProductWord,
+}
+
+var (
+	// Deliberate mixed case, as in "Ridge", "McAdam" and "O'Neill".
+	mixedCasePattern = regexp.MustCompile(`^(?:\p{Lu}['’])?\p{Lu}\p{Ll}+(?:\p{Lu}\p{Ll}{2,})?(?:['’]s)?$`)
+	vowelPattern     = regexp.MustCompile(`(?i)[aeiouy]|[^\x00-\x7f]`)
+	elisionPattern   = regexp.MustCompile(`^[DLO]['’]\p{Ll}`)
+)
+
+// formatName joins tokens in title case, with the vocabulary's spelling and without list punctuation.
+func formatName(tokens tokenList) string {
+	var builder strings.Builder
+	for index, t := range tokens {
+		switch {
+		case index == 0:
+			builder.WriteString(formatToken(t))
+		case t.separator == "-" || (t.separator == "." && len(tokens[index-1].folded) <= 2):
+			builder.WriteString(t.separator + formatToken(t))
+		case t.hasCategory(categoryConnector) && index < len(tokens)-1:
+			builder.WriteString(" " + strings.ToLower(t.text))
+		default:
+			builder.WriteString(" " + formatToken(t))
+		}
+	}
+	return builder.String()
+}
+
+func formatToken(t *token) string {
+	for _, candidate := range t.terms {
+		if slices.Contains(respelledCategories, candidate.category) {
+			return candidate.spelling
+		}
+	}
+	isAbbreviation := !vowelPattern.MatchString(t.text) || strings.ContainsFunc(t.text, unicode.IsDigit)
+	if isAbbreviation || mixedCasePattern.MatchString(t.text) {
+		return t.text
+	}
+	return elisionPattern.ReplaceAllStringFunc(cases.Title(language.Und).String(t.text), strings.ToUpper)
+}

@@ -1,0 +1,116 @@
+package labelparser
+
+import (
+	"slices"
+	"strings"
+)
+
+// labelField is what a printed key introduces. The values are those of vocabulary/keys.txt.
+type labelField string
+
+const (
+	fieldNone       labelField = ""
+	fieldRoaster    labelField = "roaster"
+	fieldName       labelField = "name"
+	fieldFarm       labelField = "farm"
+	fieldProducer   labelField = "producer"
+	fieldOrigin     labelField = "origin"
+	fieldRegion     labelField = "region"
+	fieldProcess    labelField = "process"
+	fieldRoastLevel labelField = "roastLevel"
+	fieldRoastDate  labelField = "roastDate"
+	fieldExpiryDate labelField = "expiryDate"
+	fieldVariety    labelField = "variety"
+	fieldFlavor     labelField = "flavor"
+	fieldWeight     labelField = "weight"
+)
+
+// The largest gaps between a key and its value, in multiples of the type height.
+const (
+	maxValueGapRight = 8.0
+	maxValueGapBelow = 1.5
+)
+
+// assignKeys marks the keys of rows and sets the field of the tokens that form their values.
+func assignKeys(rows []*row) {
+	for _, current := range rows {
+		markKeys(current)
+		field := fieldNone
+		for _, t := range current.tokens {
+			if t.isKey {
+				field = t.getKeyField()
+			} else {
+				t.field = field
+			}
+		}
+	}
+	for _, current := range rows {
+		if lastToken := current.tokens[len(current.tokens)-1]; lastToken.isKey {
+			assignValueRow(findValueRow(current), lastToken.getKeyField())
+		}
+	}
+}
+
+// getKeyField returns the field that the token would introduce as a key.
+func (t *token) getKeyField() labelField {
+	key, _ := t.findTerm(categoryKey)
+	return labelField(key.value)
+}
+
+// markKeys tells keys from the same words inside a name or a sentence. A key has a colon, stands
+// alone, starts its row, or follows another key in its row.
+func markKeys(current *row) {
+	hasOnlyKeys := current.tokens.hasOnlyCategory(categoryKey)
+	hasEarlierKey := false
+	for index, t := range current.tokens {
+		key, isFound := t.findTerm(categoryKey)
+		if !isFound {
+			continue
+		}
+		hasColon := strings.HasSuffix(current.Text, ":")
+		if index+1 < len(current.tokens) {
+			hasColon = strings.Contains(current.tokens[index+1].separator, ":")
+		}
+		isInKeyPosition := index == 0 || hasEarlierKey || t.startsSegment()
+		t.isKey = hasColon || hasOnlyKeys || (isInKeyPosition && !key.isAmbiguous)
+		hasEarlierKey = hasEarlierKey || t.isKey
+	}
+}
+
+// findValueRow returns the row beside or below keyRow that holds its value, or nil.
+func findValueRow(keyRow *row) *row {
+	hasValueRight := keyRow.isWithin(keyRow.right, maxValueGapRight) && !keyRow.right.tokens[0].isKey
+	hasValueBelow := keyRow.isWithin(keyRow.below, maxValueGapBelow) && !keyRow.below.tokens[0].isKey
+	if hasValueRight && hasValueBelow {
+		hasValueRight = measureDistance(keyRow.Box, keyRow.right.Box)/maxValueGapRight < measureDistance(keyRow.Box, keyRow.below.Box)/maxValueGapBelow
+	}
+	switch {
+	case hasValueRight:
+		return keyRow.right
+	case hasValueBelow:
+		return keyRow.below
+	default:
+		return nil
+	}
+}
+
+func assignValueRow(valueRow *row, field labelField) {
+	if valueRow == nil {
+		return
+	}
+	for _, t := range valueRow.tokens {
+		if !t.isKey && t.field == fieldNone {
+			t.field = field
+		}
+	}
+}
+
+// selectField returns the tokens that are the value of any of anyOf.
+func (l tokenList) selectField(anyOf ...labelField) tokenList {
+	return slices.DeleteFunc(slices.Clone(l), func(t *token) bool { return !slices.Contains(anyOf, t.field) })
+}
+
+// mentionsKey reports whether a key of field occurs in any position, also inside a sentence.
+func (l tokenList) mentionsKey(field labelField) bool {
+	return slices.ContainsFunc(l, func(t *token) bool { return t.getKeyField() == field })
+}

@@ -1,0 +1,148 @@
+package labelparser
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+const (
+	maxPhraseSegmentCount = 3
+	maxPhraseTokenCount   = 7
+	maxPhraseLength       = 60
+
+	// The rows of one name may differ more than the rows of a block.
+	maxStackGap         = 0.9
+	maxStackHeightRatio = 1.9
+)
+
+var quantityPattern = regexp.MustCompile(`(?i)^\d+(?:g|gr|gm|ge|kg|[o0]z|lbs?|m|masl|msnm)$`)
+
+// phrase is a run of tokens that may be a name, with the rows that it spans.
+type phrase struct {
+	tokens tokenList
+	rows   []*row
+}
+
+func (p phrase) getFirstRow() *row { return p.rows[0] }
+
+func (p phrase) getLastRow() *row { return p.rows[len(p.rows)-1] }
+
+func (p phrase) overlaps(other phrase) bool {
+	return slices.ContainsFunc(p.tokens, func(t *token) bool { return slices.Contains(other.tokens, t) })
+}
+
+// listPhrases returns every run of segments that may be a name, with and without its boilerplate.
+func listPhrases(rows []*row) []phrase {
+	var phrases []phrase
+	for _, current := range rows {
+		if current.kind == kindWebAddress {
+			tokens := tokenize(Line{Text: findWebName(current.Text), Confidence: 1})
+			phrases = appendVariants(phrases, phrase{tokens, []*row{current}})
+			continue
+		}
+		segments := listSegments(current)
+		stackedSegments := slices.Concat(segments, listSegmentsBelow(current, maxPhraseSegmentCount-1))
+		for start := range segments {
+			var run phrase
+			for _, segment := range stackedSegments[start:min(start+maxPhraseSegmentCount, len(stackedSegments))] {
+				run = phrase{slices.Concat(run.tokens, segment.tokens), slices.Compact(slices.Concat(run.rows, segment.rows))}
+				phrases = appendVariants(phrases, run)
+			}
+		}
+	}
+	return phrases
+}
+
+// listSegments splits a row wherever a name can end, and leaves out its keys.
+func listSegments(current *row) []phrase {
+	var segments []phrase
+	for index, t := range current.tokens {
+		if t.isKey {
+			continue
+		}
+		if index == 0 || isNameBoundary(current.tokens[index-1], t) {
+			segments = append(segments, phrase{rows: []*row{current}})
+		}
+		segments[len(segments)-1].tokens = append(segments[len(segments)-1].tokens, t)
+	}
+	return segments
+}
+
+func isNameBoundary(previous, next *token) bool {
+	isAbbreviation := strings.TrimSpace(next.separator) == "." && len(previous.folded) <= 2
+	endsRoasterName := previous.hasCategory(categoryRoasterWord) && !next.hasCategory(categoryCompanyWord)
+	return previous.isKey || endsRoasterName || next.folded == "by" || (next.startsSegment() && !isAbbreviation)
+}
+
+// listSegmentsBelow returns the segments of up to rowCount rows that may continue a name in current.
+func listSegmentsBelow(current *row, rowCount int) []phrase {
+	if rowCount == 0 || !canStack(current, current.below) {
+		return nil
+	}
+	return slices.Concat(listSegments(current.below), listSegmentsBelow(current.below, rowCount-1))
+}
+
+func canStack(upper, lower *row) bool {
+	isNamePart := func(r *row) bool { return r.kind == kindHeading && !r.tokens.isBusinessSuffix() }
+	return upper.isWithin(lower, maxStackGap) && isNamePart(upper) && isNamePart(lower) &&
+		upper.isAlignedWith(lower) && measureHeightRatio(upper.Box, lower.Box) <= maxStackHeightRatio
+}
+
+// appendVariants adds run without its outer boilerplate, and also without its outer origin and process.
+func appendVariants(phrases []phrase, run phrase) []phrase {
+	for _, isTrimmed := range []func(*token) bool{isFiller, isBoilerplate, isDetail} {
+		variant := phrase{run.tokens.trimFunc(isTrimmed), run.rows}
+		isListed := slices.ContainsFunc(phrases, func(other phrase) bool { return slices.Equal(other.tokens, variant.tokens) })
+		if !isListed && canBeName(variant) {
+			phrases = append(phrases, variant)
+		}
+	}
+	return phrases
+}
+
+func isFiller(t *token) bool {
+	return quantityPattern.MatchString(t.text) || (t.hasCategory(categoryConnector) && t.folded != "the")
+}
+
+func isBoilerplate(t *token) bool {
+	level, isLevel := t.findTerm(categoryRoastLevel)
+	return isFiller(t) || t.hasCategory(categoryGenericWord) || (isLevel && !level.isAmbiguous)
+}
+
+func isDetail(t *token) bool {
+	return isBoilerplate(t) || t.hasCategory(categoryCountry, categoryProcess)
+}
+
+func canBeName(p phrase) bool {
+	length := len(p.tokens.joinFolded())
+	if length < 2 || length > maxPhraseLength || len(p.tokens) > maxPhraseTokenCount {
+		return false
+	}
+	// A stack that lost a whole row to trimming is already listed as a shorter one.
+	spansItsRows := len(p.rows) == 1 ||
+		(slices.Contains(p.getFirstRow().tokens, p.tokens[0]) && slices.Contains(p.getLastRow().tokens, p.tokens[len(p.tokens)-1]))
+	hasOneField := len(p.tokens.selectField(p.tokens[0].field)) == len(p.tokens)
+	hasWord := slices.ContainsFunc(p.tokens, func(t *token) bool {
+		return !t.isNumeric() && !t.hasCategory(categoryRoasterWord, categoryCompanyWord, categoryConnector, categoryUnit)
+	})
+	hasNumberAsName := p.tokens[0].isNumeric() && p.tokens[1:].isBusinessSuffix()
+	return spansItsRows && hasOneField && (hasWord || hasNumberAsName)
+}
+
+// isBusinessSuffix is true for text such as "Coffee Roasters" or "Coffee Co".
+func (l tokenList) isBusinessSuffix() bool {
+	return len(l) > 0 && l.hasOnlyCategory(categoryRoasterWord, categoryCompanyWord)
+}
+
+// getRoasterStem returns what identifies a roaster: "The Ridge Coffee Co." and "RIDGE" share a stem.
+func (l tokenList) getRoasterStem() string {
+	return l.removeCategory(categoryRoasterWord, categoryCompanyWord, categoryConnector).joinFolded()
+}
+
+// getBeanStem returns what identifies a coffee: "Kenya Karimu AA Washed" and "Karimu" share a stem.
+func (l tokenList) getBeanStem() string {
+	core := l.removeCategory(categoryCountry, categoryProcess, categoryRoastLevel, categoryGenericWord, categoryConnector, categoryCompanyWord)
+	return cmp.Or(core.removeCategory(categoryVariety, categoryProductWord, categoryRegion).joinFolded(), core.joinFolded(), l.joinFolded())
+}

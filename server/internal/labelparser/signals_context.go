@@ -1,0 +1,138 @@
+package labelparser
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// Gaps are in multiples of the type height.
+const (
+	maxAdjacentGap = 1.3
+	maxNearbyGap   = 4.0
+
+	minStemSimilarity = 0.75
+	// A shorter stem occurs inside unrelated words.
+	minContainedStemLength = 4
+)
+
+var foundingYearPattern = regexp.MustCompile(`(?i)\b(?:est|estd|established|since|desde|depuis|seit|dal|sinds|sedan)\b|\b1[89]\d\d$`)
+
+// hasAdjacentRow reports whether a row directly above, below or after the phrase satisfies isMatch.
+func (p phrase) hasAdjacentRow(isMatch func(*row) bool) bool {
+	first, last := p.getFirstRow(), p.getLastRow()
+	return (first.isWithin(first.above, maxAdjacentGap) && isMatch(first.above)) ||
+		(last.isWithin(last.below, maxAdjacentGap) && isMatch(last.below)) ||
+		(last.isWithin(last.right, maxAdjacentGap) && isMatch(last.right))
+}
+
+// findBusinessSuffix returns words such as "Coffee Roasters" that follow the phrase in rows of their own.
+func (p phrase) findBusinessSuffix() tokenList {
+	const maxRowCount = 3
+	var suffix tokenList
+	current := p.getLastRow()
+	for range maxRowCount {
+		neighbors := []*row{current.right, current.below}
+		index := slices.IndexFunc(neighbors, func(next *row) bool {
+			return current.isWithin(next, maxAdjacentGap) && next.tokens.isBusinessSuffix()
+		})
+		if index < 0 {
+			break
+		}
+		current = neighbors[index]
+		suffix = append(suffix, current.tokens...)
+	}
+	return suffix
+}
+
+// measureAdjacentRoasterWord is 1 for the name that a row such as "Specialty Coffee Roasters" describes.
+func measureAdjacentRoasterWord(p phrase, label *nameContext) float64 {
+	return toUnit(p.findBusinessSuffix().hasCategory(categoryRoasterWord) || slices.ContainsFunc(label.rows, func(other *row) bool {
+		return other.tokens.hasCategory(categoryRoasterWord) && p.isDescribedBy(other, label)
+	}))
+}
+
+func measureAdjacentCompanyWord(p phrase, label *nameContext) float64 {
+	return toUnit(slices.ContainsFunc(label.rows, func(other *row) bool {
+		return other.tokens.hasOnlyCategory(categoryCompanyWord) && p.isDescribedBy(other, label)
+	}))
+}
+
+// isDescribedBy reports whether descriptor, a row without a name of its own, belongs to the phrase:
+// it belongs to the heading above it, or else to the nearest name.
+func (p phrase) isDescribedBy(descriptor *row, label *nameContext) bool {
+	if descriptor.kind == kindWebAddress || slices.Contains(p.rows, descriptor) {
+		return false
+	}
+	for descriptor.isWithin(descriptor.above, maxAdjacentGap) && descriptor.above.tokens.isBusinessSuffix() {
+		descriptor = descriptor.above
+	}
+	isUnderHeading := descriptor.isWithin(descriptor.above, maxAdjacentGap) && descriptor.above.kind == kindHeading &&
+		!isTagline(descriptor.above) && !descriptor.above.tokens.hasOnlyCategory(categoryGenericWord)
+	if descriptor.tokens[0].isUnknownWord() {
+		return isUnderHeading && descriptor.above == p.getLastRow() && descriptor.above.Box.Height > maxBlockHeightRatio*descriptor.Box.Height
+	}
+	if isUnderHeading {
+		return descriptor.above == p.getLastRow()
+	}
+	nearest := findNearestRow(descriptor, label.nameRows, func(other *row) bool { return other.tokens.hasUnknownWord() })
+	return descriptor.isWithin(nearest, maxNearbyGap) && slices.Contains(p.rows, nearest)
+}
+
+func measureAdjacentTagline(p phrase, _ *nameContext) float64 {
+	return toUnit(p.hasAdjacentRow(isTagline))
+}
+
+// isTagline is true for what logos print under a name: a city, a founding year or a phrase about coffee.
+func isTagline(r *row) bool {
+	isAboutCoffee := r.tokens.hasCategory(categoryCompanyWord) && !r.tokens.isBusinessSuffix() &&
+		!r.tokens.hasCategory(categoryRoasterWord, categoryCountry) && !r.tokens[0].isUnknownWord()
+	return r.kind != kindWebAddress && (isAboutCoffee || r.tokens.hasCategory(categoryPlace) || foundingYearPattern.MatchString(r.Text))
+}
+
+func measureAdjacentOrigin(p phrase, _ *nameContext) float64 {
+	hasOrigin := func(r *row) bool {
+		return r.kind == kindHeading && slices.ContainsFunc(r.tokens, func(t *token) bool {
+			return t.hasCategory(categoryCountry, categoryRegion) && !slices.Contains(p.tokens, t)
+		})
+	}
+	return toUnit(p.hasAdjacentRow(hasOrigin) || slices.ContainsFunc(p.rows, hasOrigin))
+}
+
+// measureNearbyDetails falls with the distance to the flavors, process or variety that follow the phrase.
+func measureNearbyDetails(p phrase, label *nameContext) float64 {
+	last := p.getLastRow()
+	details := findNearestRow(last, label.rows, func(other *row) bool {
+		describesCoffee := other.kind == kindFlavors || other.kind == kindKeyValue ||
+			other.tokens.hasCategory(categoryProcess, categoryVariety, categoryRoastLevel)
+		return describesCoffee && other.Box.CenterY > last.Box.CenterY
+	})
+	if details == nil {
+		return 0
+	}
+	return clampUnit(1 - measureDistance(last.Box, details.Box)/(maxNearbyGap*last.Box.Height))
+}
+
+// measureWebAddressMatch is the share of a web address that the phrase spells.
+func measureWebAddressMatch(p phrase, label *nameContext) float64 {
+	stem := p.tokens.getRoasterStem()
+	if p.getFirstRow().kind == kindWebAddress {
+		return 0
+	}
+	match := 0.0
+	for _, webStem := range label.webStems {
+		similarity := computeSimilarity(stem, webStem)
+		if similarity >= minStemSimilarity || (len(stem) >= minContainedStemLength && strings.Contains(webStem, stem)) {
+			match = max(match, similarity)
+		}
+	}
+	return match
+}
+
+// measureRepetition is 1 when another row repeats the phrase.
+func measureRepetition(p phrase, label *nameContext) float64 {
+	stem := p.tokens.getRoasterStem()
+	return toUnit(len(stem) >= minContainedStemLength && p.tokens.hasUnknownWord() && slices.ContainsFunc(label.rows, func(other *row) bool {
+		return other.kind != kindWebAddress && !slices.Contains(p.rows, other) && strings.Contains(other.tokens.getRoasterStem(), stem)
+	}))
+}

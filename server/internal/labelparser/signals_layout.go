@@ -1,0 +1,123 @@
+package labelparser
+
+import (
+	"math"
+	"slices"
+)
+
+// nameContext holds what the signals need to know about the whole label.
+type nameContext struct {
+	rows []*row
+	// nameRows are the legible headings with a word that may be a name, from top to bottom.
+	nameRows      []*row
+	maxNameHeight float64
+	webStems      []string
+}
+
+func newNameContext(rows []*row, phrases []phrase) *nameContext {
+	const minConfidence, minLength = 0.75, 3
+	label := &nameContext{rows: rows}
+	for _, current := range rows {
+		if current.hasNameWord() && current.Confidence >= minConfidence && len(current.tokens.joinFolded()) >= minLength {
+			label.nameRows = append(label.nameRows, current)
+			label.maxNameHeight = max(label.maxNameHeight, current.Box.Height)
+		}
+	}
+	for _, p := range phrases {
+		if p.getFirstRow().kind == kindWebAddress {
+			label.webStems = append(label.webStems, p.tokens.getRoasterStem())
+		}
+	}
+	return label
+}
+
+func (r *row) hasNameWord() bool {
+	return r.kind == kindHeading &&
+		(r.tokens.hasUnknownWord() || r.tokens.hasCategory(categoryCountry, categoryRegion, categoryFarmWord, categoryProductWord))
+}
+
+// measureSize is 1 for the largest name on the label and 0 at a quarter of its height.
+func measureSize(p phrase, label *nameContext) float64 {
+	height := 0.0
+	for _, current := range p.rows {
+		height = max(height, current.Box.Height)
+	}
+	return clampUnit(1 + math.Log2(height/max(label.maxNameHeight, height))/2)
+}
+
+func measureTopPosition(p phrase, label *nameContext) float64 {
+	return toUnit(len(label.nameRows) > 0 && p.getFirstRow().Box.CenterY <= label.nameRows[0].Box.CenterY)
+}
+
+func measureBottomPosition(p phrase, label *nameContext) float64 {
+	return toUnit(p.getLastRow() == label.rows[len(label.rows)-1])
+}
+
+func measureIllegibility(p phrase, _ *nameContext) float64 {
+	return clampUnit((1 - p.getConfidence()) / (1 - minLineConfidence))
+}
+
+func (p phrase) getConfidence() float64 {
+	confidence := 1.0
+	for _, current := range p.rows {
+		confidence = min(confidence, current.Confidence)
+	}
+	return confidence
+}
+
+// measureTilt is 1 for the text of a sticker, a seal or a side panel.
+func measureTilt(p phrase, _ *nameContext) float64 {
+	return toUnit(!areParallel(p.getFirstRow().Box, Box{}))
+}
+
+// measureIncompleteBlock is 1 when the name seems to continue in the row above or below.
+func measureIncompleteBlock(p phrase, _ *nameContext) float64 {
+	continuesIn := func(edge, neighbor *row) bool {
+		return edge.sharesBlockWith(neighbor) && neighbor.kind == kindHeading &&
+			!neighbor.tokens.hasCategory(categoryCountry, categoryProcess, categoryRoastLevel, categoryGenericWord, categoryRoasterWord, categoryCompanyWord)
+	}
+	return toUnit(continuesIn(p.getFirstRow(), p.getFirstRow().above) || continuesIn(p.getLastRow(), p.getLastRow().below))
+}
+
+// measureIncompleteRow is 1 when the phrase leaves out more than the details in its rows.
+func measureIncompleteRow(p phrase, _ *nameContext) float64 {
+	return toUnit(slices.ContainsFunc(p.rows, func(current *row) bool {
+		return current.kind != kindWebAddress && slices.ContainsFunc(current.tokens, func(t *token) bool {
+			return !t.isKey && !isDetail(t) && t.field == p.tokens[0].field && !slices.Contains(p.tokens, t)
+		})
+	}))
+}
+
+func measureInnerPunctuation(p phrase, _ *nameContext) float64 {
+	return toUnit(slices.ContainsFunc(p.tokens[1:], (*token).startsSegment))
+}
+
+// measureSizeContrast grows with the difference in type size between the rows of the phrase.
+func measureSizeContrast(p phrase, _ *nameContext) float64 {
+	ratio := 1.0
+	for _, current := range p.rows {
+		ratio = max(ratio, measureHeightRatio(current.Box, p.getFirstRow().Box), measureHeightRatio(current.Box, p.getLastRow().Box))
+	}
+	return clampUnit(math.Log(ratio) / math.Log(maxStackHeightRatio))
+}
+
+// measureRowGap grows with the space between the rows of the phrase.
+func measureRowGap(p phrase, _ *nameContext) float64 {
+	gap := 0.0
+	for index, lower := range p.rows[1:] {
+		upper := p.rows[index]
+		gap += measureDistance(upper.Box, lower.Box) / max(upper.Box.Height, lower.Box.Height)
+	}
+	return clampUnit(gap / maxStackGap)
+}
+
+func toUnit(isPresent bool) float64 {
+	if isPresent {
+		return 1
+	}
+	return 0
+}
+
+func clampUnit(value float64) float64 {
+	return min(max(value, 0), 1)
+}
