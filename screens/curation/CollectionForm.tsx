@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { DraftNotice } from '../../components/DraftNotice';
 import { FormTextField } from '../../components/FormTextField';
 import { NavigationBar } from '../../components/NavigationBar';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastContext';
 import { useCollectionForm } from '../../hooks/useCollectionForm';
@@ -58,13 +58,7 @@ export function CollectionForm({ collection, onClose }: CollectionFormProps): Re
         </>
       }
     >
-      {isDraftRestored && (
-        <Notice
-          variant="neutral"
-          message="You have unsaved changes."
-          action={{ label: 'Discard', onPress: discardChanges }}
-        />
-      )}
+      {isDraftRestored && <DraftNotice onDiscard={discardChanges} />}
       <FormTextField
         control={control}
         name="title"
