@@ -3,7 +3,7 @@ import type { LogbookRecord, RecordKind, Tombstone } from '../../domain/records'
 import type { SyncRejection } from '../../services/api/generated';
 import type { SyncExchange } from './actions';
 import { hasUnsentChange, mergeBag, mergeBrew, type RecordStates } from './mergeRecord';
-import { bagAdapter, brewAdapter, tombstoneAdapter, type RecordsState } from './state';
+import { bagAdapter, brewAdapter, listRecords, tombstoneAdapter, type RecordsState } from './state';
 import { parseBag, parseBrew } from './wireFormat';
 
 /** The part of a sync request and its response that concerns one kind of record. */
@@ -60,8 +60,27 @@ function buildSyncedTombstone(id: string, kind: RecordKind): Tombstone {
   return { id, kind, syncState: 'synced', isStillPublic: false };
 }
 
+/** Sends everything again as a new write, so that `updatedAt` decides against the server's copy. */
+function requeueSyncedRecords(state: RecordsState): void {
+  for (const record of listRecords(state).filter(({ syncState }) => syncState === 'synced')) {
+    record.syncState = 'local';
+    record.version = 0;
+  }
+  for (const brew of Object.values(state.brews.entities)) {
+    // Without it, a brew that the server lost would take the user's default visibility.
+    brew.isVisibilityPending = true;
+  }
+  for (const tombstone of Object.values(state.tombstones.entities)) {
+    tombstone.syncState = 'local';
+  }
+}
+
 /** Mutates the Immer draft `state`. */
 export function applySyncResponse(state: RecordsState, { batch, response }: SyncExchange): void {
+  // The cursor moves back only after the server was restored from a backup and lost writes.
+  if (response.cursor < state.checkpoint.cursor) {
+    requeueSyncedRecords(state);
+  }
   const local = current(state);
   const sentDeletionIds = new Set(batch.tombstones.map(tombstone => tombstone.id));
   const hasUnsentDeletion = (id: string): boolean =>
