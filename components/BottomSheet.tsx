@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_GUTTER } from '../theme/layout';
 import { durationsMs } from '../theme/motion';
-import { Typography } from './Typography';
+import { SheetPanel } from './SheetPanel';
 
 interface BottomSheetProps {
   visible: boolean;
@@ -59,25 +60,12 @@ export function BottomSheet({
         pointerEvents="box-none"
         style={{ flex: 1, justifyContent: 'flex-end' }}
       >
-        <View
-          onAccessibilityEscape={onClose}
-          className="shrink rounded-t-sheet bg-background"
-          style={{ paddingBottom: insets.bottom }}
-        >
-          <View className="mb-4 mt-2.5 h-1 w-10 self-center rounded-full bg-border" />
-          {title !== undefined && (
-            <Typography role="heading" variant="title" className="px-gutter pb-3">
-              {title}
-            </Typography>
-          )}
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-gutter pb-4"
-          >
+        {/* An Android modal is a separate window, outside the app's gesture root. */}
+        <GestureHandlerRootView style={{ flexShrink: 1 }}>
+          <SheetPanel title={title} onClose={onClose}>
             {children}
-          </ScrollView>
-        </View>
+          </SheetPanel>
+        </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </ReactNativeModal>
   );

@@ -8,14 +8,17 @@ import { Typography } from './Typography';
 const iconVariants = {
   neutral: { className: 'bg-surface-muted', tone: 'textMuted' },
   accent: { className: 'bg-accent-muted', tone: 'accent' },
+  success: { className: 'bg-success-muted', tone: 'success' },
 } as const;
+
+export type EmptyIconVariant = keyof typeof iconVariants;
 
 interface EmptyViewProps {
   icon?: LucideIcon;
-  iconVariant?: keyof typeof iconVariants;
+  iconVariant?: EmptyIconVariant;
   illustration?: ReactNode;
   title: string;
-  message?: string;
+  message?: ReactNode;
   /** Takes only the height it needs, for use above other content. */
   compact?: boolean;
   /** Buttons that offer the next step. */

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/useColors';
 
+const MIN_THIN_STROKE_SIZE = 40;
+
 interface IconProps {
   icon: LucideIcon;
   size?: number;
@@ -24,7 +26,12 @@ export function Icon({
   const isDecorative = label === undefined;
   return (
     <View role="img" accessible={!isDecorative} aria-hidden={isDecorative} aria-label={label}>
-      <Glyph size={size} color={color} fill={filled ? color : 'none'} />
+      <Glyph
+        size={size}
+        color={color}
+        fill={filled ? color : 'none'}
+        strokeWidth={size < MIN_THIN_STROKE_SIZE ? 2 : 1.5}
+      />
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function ListGroup({ title, divided = true, children }: ListGroupProps): 
     <View className="gap-2">
       {title !== undefined && <SectionTitle title={title} className="mt-1" />}
       <Card padding="none">
-        <View className={clsx('px-4', !divided && 'py-1.5')}>
+        <View className={clsx('px-4', !divided && 'py-1')}>
           {rows.map((row, index) => (
             <Fragment key={row.key}>
               {divided && index > 0 && <Divider />}

@@ -40,7 +40,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const tone = destructive ? 'accent' : 'text';
   const content = (
-    <View className="min-h-[50px] flex-row items-center gap-3 py-2">
+    <View className="min-h-[50px] flex-row items-center gap-3 py-2.5">
       {leading}
       {icon && <Icon icon={icon} tone={iconTone ?? tone} />}
       <View className="flex-1">

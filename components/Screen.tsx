@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -13,6 +13,8 @@ import { useBottomInset } from './useListContentStyle';
 
 // Keeps the rest of the focused field, and its error, above the keyboard.
 const CARET_CLEARANCE = 56;
+// Beyond this offset the content of a hero would show through the status bar.
+const HERO_SCROLL_THRESHOLD = 16;
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -37,6 +39,7 @@ export function Screen({
   const bottomInset = useBottomInset();
   const { setBottomOffset } = useToast();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
   const footerHeight = footer ? measuredFooterHeight : 0;
 
   useFocusEffect(
@@ -45,6 +48,10 @@ export function Screen({
       [bottomInset, footerHeight, setBottomOffset],
     ),
   );
+
+  function trackHeroScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsHeroScrolled(nativeEvent.contentOffset.y > HERO_SCROLL_THRESHOLD);
+  }
 
   const footerBar = footer ? (
     <View className="bg-background" style={{ paddingBottom: bottomInset }}>
@@ -67,6 +74,7 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             contentContainerStyle={{ flexGrow: 1 }}
+            onScroll={hero ? trackHeroScroll : undefined}
           >
             {hero}
             <View
@@ -88,6 +96,9 @@ export function Screen({
           <View className="flex-1">{children}</View>
           {footerBar}
         </KeyboardAvoidingView>
+      )}
+      {isHeroScrolled && (
+        <View className="absolute inset-x-0 top-0 bg-background" style={{ height: insets.top }} />
       )}
     </View>
   );

@@ -62,6 +62,8 @@ export const profileSchema = z.object({
   handle: handleSchema,
 });
 
+export const profileDraftSchema = z.object({ displayName: z.string(), handle: z.string() });
+
 export type ProfileValues = z.infer<typeof profileSchema>;
 
 export const deletionSchema = z.object({

@@ -14,6 +14,7 @@ import { SlidingIndicator } from '../components/SlidingIndicator';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
 import { shadows } from '../theme/layout';
+import { TabBarScrim } from './TabBarScrim';
 
 const MIN_BOTTOM_MARGIN = 16;
 
@@ -38,9 +39,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      className="absolute inset-x-gutter bottom-0"
+      className="absolute inset-x-0 bottom-0 px-gutter"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
+      <TabBarScrim />
       <View className="rounded-full border border-border bg-surface p-1.5" style={shadows.floating}>
         <View role="tablist" className="flex-row">
           <SlidingIndicator selectedIndex={state.index} itemCount={state.routes.length}>

@@ -25,7 +25,7 @@ export function AvatarPicker({ name, selection }: AvatarPickerProps): ReactEleme
   }
 
   return (
-    <View className="mb-2 flex-row items-center gap-4">
+    <View className="my-2 flex-row items-center gap-4">
       <Avatar name={name} avatarKey={avatarKey} uri={uri} size={84} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-4">
         <Button

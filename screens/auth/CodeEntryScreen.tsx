@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { CodeInput } from '../../components/CodeInput';
+import { EmptyView } from '../../components/EmptyView';
 import { FieldError } from '../../components/FieldError';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
@@ -11,7 +12,6 @@ import { Typography } from '../../components/Typography';
 import { ONE_TIME_CODE_LENGTH, oneTimeCodeSchema } from '../../domain/account';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import type { ScreenProps } from '../../navigation/types';
-import { FormIntro } from './FormIntro';
 import { ResendCodeButton } from './ResendCodeButton';
 import { SubmitError } from './SubmitError';
 import { useFormSubmit } from './useFormSubmit';
@@ -29,6 +29,14 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
   const { submit, isSubmitting, submitError } = useFormSubmit(form, ({ code }) =>
     verifyCode({ email, code }, { needsPassword }),
   );
+  const isCodeRefused = submitError?.code === 'invalid_code';
+
+  // A refused code is cleared, because a full input has no room for the next one.
+  useEffect(() => {
+    if (isCodeRefused) {
+      form.setValue('code', '');
+    }
+  }, [form, isCodeRefused]);
 
   function changeCode(code: string): void {
     field.onChange(code);
@@ -40,14 +48,24 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
 
   return (
     <Screen header={<NavigationBar onBack={navigation.goBack} />}>
-      <FormIntro icon={MailOpen} title="Check your e-mail">
-        We sent a code to <Typography variant="bodyStrong">{email}</Typography>. Enter it within 10
-        minutes to {needsPassword ? 'choose a new password' : 'sign in'}.
-      </FormIntro>
+      <EmptyView
+        compact
+        icon={MailOpen}
+        iconVariant="accent"
+        title="Check your e-mail"
+        message={
+          <>
+            We sent a code to{'\n'}
+            <Typography variant="bodyStrong">{email}</Typography>
+            {'\n'}Enter it within 10 minutes to{' '}
+            {needsPassword ? 'choose a new password' : 'sign in'}.
+          </>
+        }
+      />
       <CodeInput
         value={field.value}
         onChange={changeCode}
-        hasError={fieldState.invalid || submitError?.code === 'invalid_code'}
+        hasError={fieldState.invalid || (isCodeRefused && field.value === '')}
       />
       <FieldError message={fieldState.error?.message} />
       <SubmitError error={submitError} onRetry={submit} />

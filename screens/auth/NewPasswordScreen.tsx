@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
+import { EmptyView } from '../../components/EmptyView';
 import { FormTextField } from '../../components/FormTextField';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Notice } from '../../components/Notice';
@@ -12,7 +13,6 @@ import { useToast } from '../../components/ToastContext';
 import { newPasswordSchema } from '../../domain/account';
 import { useAccountUpdates } from '../../hooks/useAccountUpdates';
 import { useSession } from '../../hooks/useSession';
-import { FormIntro } from './FormIntro';
 import { newPasswordInputProps } from './inputPresets';
 import { SubmitError } from './SubmitError';
 import { useFormSubmit } from './useFormSubmit';
@@ -34,11 +34,17 @@ export function NewPasswordScreen(): ReactElement {
 
   return (
     <Screen header={<NavigationBar />}>
-      <FormIntro icon={KeyRound} title="Choose a new password">
-        {user?.hasPassword
-          ? 'Saving it signs you out on your other devices.'
-          : 'Your e-mail is confirmed. To be sure that only you can get in, we removed the earlier password.'}
-      </FormIntro>
+      <EmptyView
+        compact
+        icon={KeyRound}
+        iconVariant="accent"
+        title="Choose a new password"
+        message={
+          user?.hasPassword
+            ? 'Saving it signs you out on your other devices.'
+            : 'Your e-mail is now confirmed. To keep others out, any password set before that no longer works.'
+        }
+      />
       <FormTextField
         {...newPasswordInputProps}
         control={form.control}

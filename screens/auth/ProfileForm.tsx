@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
+import { DraftNotice } from '../../components/DraftNotice';
 import { FormTextField } from '../../components/FormTextField';
-import { profileSchema } from '../../domain/account';
+import { profileDraftSchema, profileSchema } from '../../domain/account';
 import { useAccountUpdates } from '../../hooks/useAccountUpdates';
 import { useAvatarSelection } from '../../hooks/useAvatarSelection';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSession } from '../../hooks/useSession';
 import { AvatarPicker } from './AvatarPicker';
 import { HandleField } from './HandleField';
@@ -24,9 +26,11 @@ export function ProfileForm({ submitLabel, onSaved, children }: ProfileFormProps
   const { user } = useSession();
   const { updateUser } = useAccountUpdates();
   const avatar = useAvatarSelection(user?.avatarKey ?? null);
-  const form = useForm({
+  const { form, isDraftRestored, discardDraft, clearDraft } = useDraftForm({
+    draftKey: 'profile',
+    draftSchema: profileDraftSchema,
+    initialValues: { displayName: user?.displayName ?? '', handle: user?.handle ?? '' },
     resolver: zodResolver(profileSchema),
-    defaultValues: { displayName: user?.displayName ?? '', handle: user?.handle ?? '' },
     mode: 'onTouched',
   });
   const displayName = useWatch({ control: form.control, name: 'displayName' });
@@ -34,11 +38,13 @@ export function ProfileForm({ submitLabel, onSaved, children }: ProfileFormProps
     // The API removes the avatar when avatarKey is the empty string.
     const avatarKey = (await avatar.uploadPhoto()) ?? '';
     await updateUser({ ...names, avatarKey });
+    clearDraft();
     onSaved?.();
   });
 
   return (
     <>
+      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
       <AvatarPicker name={displayName} selection={avatar} />
       <FormTextField
         control={form.control}

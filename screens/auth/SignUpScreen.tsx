@@ -35,9 +35,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
 
   return (
     <Screen header={<NavigationBar onBack={navigation.goBack} />}>
-      <FormIntro title="Start your logbook">
-        Your brews follow you to every phone you sign in on.
-      </FormIntro>
+      <FormIntro title="Start your logbook">An account keeps every brew backed up.</FormIntro>
       <FormTextField
         {...emailInputProps}
         control={form.control}

@@ -134,7 +134,7 @@ describe('code sign-in', () => {
     ]);
   });
 
-  test('a wrong code shows an error', async () => {
+  test('a wrong code shows an error and is cleared', async () => {
     const { api } = await renderCodeEntry('signIn');
     api.failNextRequest('POST /auth/code/verify', { status: 401, code: 'invalid_code' });
 
@@ -143,6 +143,7 @@ describe('code sign-in', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'That code is wrong or has expired.',
     );
+    expect(screen.getByLabelText('Code')).toHaveDisplayValue('');
   });
 
   test('a new code cannot be requested immediately', async () => {

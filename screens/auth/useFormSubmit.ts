@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useToast } from '../../components/ToastContext';
 import { toApiError, type ApiError, type ApiErrorCode } from '../../services/api/apiError';
 import { getFieldErrorTexts } from '../../services/api/errorText';
 import { useErrorToast } from '../useErrorToast';
@@ -21,6 +22,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   sendRequest: (values: Output) => Promise<void>,
 ): FormSubmit {
+  const { hideToast } = useToast();
   const showErrorToast = useErrorToast();
   const [submitError, setSubmitError] = useState<ApiError | null>(null);
   // The keyboard's return key stays active while the submit button is disabled.
@@ -49,6 +51,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     }
     isRequestInFlight.current = true;
     setSubmitError(null);
+    hideToast();
     form
       .handleSubmit(sendRequest)()
       .catch((error: unknown) => showError(toApiError(error)))

@@ -49,7 +49,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
         <ListRow
           icon={syncSummary.icon}
-          iconTone={syncSummary.isFailure ? 'accent' : 'text'}
+          iconTone={syncSummary.iconVariant === 'accent' ? 'accent' : 'text'}
           title="Sync"
           value={syncSummary.title}
           onPress={() => navigation.navigate('SyncStatus')}

@@ -19,7 +19,6 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>): Rea
   const status = useSyncStatus();
   const isOnline = useIsOnline();
   const today = useToday();
-  const { isFailure, ...summary } = summarizeSync(status, isOnline);
 
   return (
     <Screen
@@ -33,7 +32,7 @@ export function SyncStatusScreen({ navigation }: ScreenProps<'SyncStatus'>): Rea
         />
       }
     >
-      <EmptyView compact {...summary} iconVariant={isFailure ? 'accent' : 'neutral'} />
+      <EmptyView compact {...summarizeSync(status, isOnline)} />
       {status.hasStorageError && (
         <Notice
           variant="error"

@@ -13,6 +13,17 @@ describe('Edit profile', () => {
     expect(await screen.findByRole('button', { name: /Slow Pour/ })).toBeOnTheScreen();
   });
 
+  test('leaving the form keeps what was typed', async () => {
+    const { user } = await renderApp({ route: { name: 'Settings' } });
+    await user.press(screen.getByRole('button', { name: /Edit profile/ }));
+    await user.paste(screen.getByLabelText('Display name'), 'Slow Pour');
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    await user.press(screen.getByRole('button', { name: /Edit profile/ }));
+
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Slow Pour');
+  });
+
   test('saving without a photo change keeps the avatar', async () => {
     const { user, api } = await renderApp({
       route: { name: 'EditProfile' },

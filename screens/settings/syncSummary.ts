@@ -3,6 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { EmptyIconVariant } from '../../components/EmptyView';
 import { formatInteger } from '../../domain/numbers';
 import type { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getErrorText } from '../../services/api/errorText';
@@ -13,14 +14,14 @@ interface SyncSummary {
   icon: LucideIcon;
   title: string;
   message: string;
-  isFailure?: boolean;
+  iconVariant?: EmptyIconVariant;
 }
 
 /** Describes the most urgent fact about sync, for the Settings row and the Sync screen. */
 export function summarizeSync(status: SyncStatus, isOnline: boolean): SyncSummary {
   if (status.rejections.length > 0) {
     const message = "The entries below couldn't be saved to your account. Open each one to fix it.";
-    return { icon: CloudAlert, title: 'Needs a look', message, isFailure: true };
+    return { icon: CloudAlert, title: 'Needs a look', message, iconVariant: 'accent' };
   }
   if (!isOnline) {
     const message = "Keep logging. Everything syncs when you're back online.";
@@ -28,7 +29,7 @@ export function summarizeSync(status: SyncStatus, isOnline: boolean): SyncSummar
   }
   if (status.error !== null) {
     const message = getErrorText(status.error);
-    return { icon: CloudAlert, title: "Couldn't sync", message, isFailure: true };
+    return { icon: CloudAlert, title: "Couldn't sync", message, iconVariant: 'accent' };
   }
   if (status.isSyncing || !status.isRestored) {
     return { icon: CloudUpload, title: 'Syncing…', message: 'You can keep using Peaberry.' };
@@ -38,5 +39,5 @@ export function summarizeSync(status: SyncStatus, isOnline: boolean): SyncSummar
     return { icon: CloudUpload, title: `${formatInteger(status.pendingCount)} pending`, message };
   }
   const message = 'Every bag and brew on this phone is saved to your account.';
-  return { icon: CloudCheck, title: 'Up to date', message };
+  return { icon: CloudCheck, title: 'Up to date', message, iconVariant: 'success' };
 }
