@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import {
   createPostDraft,
@@ -8,7 +9,9 @@ import {
   type PostDraftErrors,
 } from '../domain/postDraft';
 import { usePlatform } from '../platform/PlatformProvider';
-import { publishPost, selectDraftAttachment } from '../store/feed/publishPost';
+import { useUploadPhotoMutation } from '../services/api/uploadApi';
+import { publishPost } from '../store/feed/publishPost';
+import { selectDraftAttachment } from '../store/feed/selectors';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { useDraftState } from './useDraftState';
 
@@ -35,6 +38,8 @@ export function usePostDraft(sharedBrewId: string | null): PostDraftEditor {
     () => createPostDraft(sharedBrewId),
   );
   const attachment = useAppSelector(state => selectDraftAttachment(state, draft), shallowEqual);
+  const [sendUpload] = useUploadPhotoMutation();
+  const lastUploadRef = useRef<{ fileName: string; key: string }>(null);
 
   function deletePhotoFile(): void {
     if (draft.photo !== null) {
@@ -49,6 +54,15 @@ export function usePostDraft(sharedBrewId: string | null): PostDraftEditor {
       updateDraft({ photo: { fileName: await files.persistPhoto(uri), width, height } });
       deletePhotoFile();
     }
+  }
+
+  /** A retry reuses the key. The draft does not store it: the server purges unattached media. */
+  async function uploadPhoto(fileName: string): Promise<string> {
+    if (lastUploadRef.current?.fileName !== fileName) {
+      const { key } = await sendUpload(files.getPhotoUri(fileName)).unwrap();
+      lastUploadRef.current = { fileName, key };
+    }
+    return lastUploadRef.current.key;
   }
 
   function discardDraft(): void {
@@ -68,7 +82,8 @@ export function usePostDraft(sharedBrewId: string | null): PostDraftEditor {
     },
     discardDraft,
     publishDraft: async () => {
-      await dispatch(publishPost(draft));
+      const photoKey = draft.photo ? await uploadPhoto(draft.photo.fileName) : undefined;
+      await dispatch(publishPost(draft, photoKey));
       discardDraft();
     },
   };

@@ -4,8 +4,14 @@ import { toRemoteData, type RemoteData } from './remoteData';
 
 const { dismissCommentReports, getReportQueue, hidePost, restorePost } = curationApi.endpoints;
 
-export function useReportQueue(): RemoteData<ReportQueue> {
-  return toRemoteData(getReportQueue.useQuery(undefined, { refetchOnMountOrArgChange: true }));
+interface RemoteReportQueue extends RemoteData<ReportQueue> {
+  /** Rejects with an ApiError. */
+  refresh: () => Promise<unknown>;
+}
+
+export function useReportQueue(): RemoteReportQueue {
+  const query = getReportQueue.useQuery(undefined, { refetchOnMountOrArgChange: true });
+  return { ...toRemoteData(query), refresh: () => query.refetch().unwrap() };
 }
 
 /** Each action resolves the item's open reports, or rejects with an ApiError. */

@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatSharedRecipe } from '../../domain/recipeFormat';
 import { joinDetails } from '../../domain/text';
 import type { Coffee, PublicBrew } from '../../services/api/generated';
-import { View } from 'react-native';
 import { Card } from '../Card';
 import { CoffeeTile } from '../coffee/CoffeeTile';
 import { Icon } from '../Icon';

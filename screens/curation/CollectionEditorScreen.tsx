@@ -6,13 +6,12 @@ import { Screen } from '../../components/Screen';
 import { useCuratedCollections } from '../../hooks/useCuratedCollections';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryErrorView } from '../QueryErrorView';
+import { useCloseScreen } from '../useCloseScreen';
 import { CollectionForm } from './CollectionForm';
 
-export function CollectionEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'CollectionEditor'>): ReactElement {
+export function CollectionEditorScreen({ route }: ScreenProps<'CollectionEditor'>): ReactElement {
   const collectionId = route.params?.collectionId;
+  const closeScreen = useCloseScreen();
   const { data, error, retry } = useCuratedCollections();
   const collection = data?.collections.find(({ id }) => id === collectionId);
 
@@ -24,10 +23,10 @@ export function CollectionEditorScreen({
   }
 
   if (collectionId === undefined || collection) {
-    return <CollectionForm collection={collection} onClose={navigation.goBack} />;
+    return <CollectionForm collection={collection} onClose={closeScreen} />;
   }
   return (
-    <Screen header={<NavigationBar title="Edit collection" onClose={navigation.goBack} />}>
+    <Screen header={<NavigationBar title="Edit collection" onClose={closeScreen} />}>
       {renderPlaceholder()}
     </Screen>
   );

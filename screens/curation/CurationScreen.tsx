@@ -40,7 +40,7 @@ export function CurationScreen({ navigation }: ScreenProps<'Curation'>): ReactEl
       );
     }
     if (data) {
-      return <ReportList queue={data} />;
+      return <ReportList queue={data} onRefresh={queue.refresh} />;
     }
     if (error) {
       return <QueryErrorView error={error} onRetry={retry} />;

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { EmptyView } from '../../components/EmptyView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useListContentStyle } from '../../components/useListContentStyle';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import { countOpenItems } from '../../domain/post';
 import type { ReportQueue } from '../../services/api/generated';
+import { useOnlineAction } from '../useOnlineAction';
 import { ReportedCommentCard } from './ReportedCommentCard';
 import { ReportedPostCard } from './ReportedPostCard';
 
@@ -34,10 +36,13 @@ function buildRows({ posts, comments, hiddenPosts }: ReportQueue): ReactElement[
 
 interface ReportListProps {
   queue: ReportQueue;
+  onRefresh: () => Promise<unknown>;
 }
 
-export function ReportList({ queue }: ReportListProps): ReactElement {
+export function ReportList({ queue, onRefresh }: ReportListProps): ReactElement {
   const contentStyle = useListContentStyle();
+  const { isRunning, runAction } = useOnlineAction();
+  const refreshControl = useRefreshControl(isRunning, () => runAction(onRefresh));
   const hasHiddenPosts = queue.hiddenPosts.length > 0;
 
   return (
@@ -46,6 +51,7 @@ export function ReportList({ queue }: ReportListProps): ReactElement {
       keyExtractor={row => String(row.key)}
       renderItem={({ item: row }) => <View className="pb-3">{row}</View>}
       contentContainerStyle={contentStyle}
+      refreshControl={refreshControl}
       // A new report must push the list down, not land above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={

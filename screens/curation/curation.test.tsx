@@ -70,7 +70,9 @@ describe('report queue', () => {
 
       await pressButton(app, label);
 
-      await waitFor(() => expect(screen.queryByRole('button', { name: label })).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByRole('button', { name: label })).not.toBeOnTheScreen(),
+      );
       expect(app.api.listRequests(route)).toHaveLength(1);
     },
   );

@@ -74,7 +74,7 @@ describe('publishing', () => {
 
     await pressButton(app, 'Keep it private');
 
-    await waitFor(() => expect(screen.queryByText('Stays private')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Stays private')).not.toBeOnTheScreen());
     expect(listSentPosts(app)).toEqual([]);
     expect(screen.getByLabelText('Post text')).toHaveDisplayValue(POST_TEXT);
   });
@@ -173,8 +173,9 @@ describe('failures', () => {
     expect(await screen.findByText(/Try again in 12 minutes/)).toBeOnTheScreen();
   });
 
-  test('Retry after a lost response repeats the same request', async () => {
+  test('Retry after a lost response duplicates neither the post nor its photo', async () => {
     const app = await composeDiscussion();
+    await addPhoto(app);
     app.api.failNextRequest('POST /posts', 'lostResponse');
     await pressButton(app, 'Post');
 
@@ -183,6 +184,7 @@ describe('failures', () => {
     await screen.findByText('Posted');
     const [firstPost, secondPost] = listSentPosts(app);
     expect(secondPost).toEqual(firstPost);
+    expect(app.api.listRequests('POST /media')).toHaveLength(1);
   });
 
   test('a failed upload keeps the photo until Retry publishes it', async () => {

@@ -8,6 +8,7 @@ import { useRemotePost } from '../../hooks/usePost';
 import type { ScreenProps } from '../../navigation/types';
 import type { Comment } from '../../services/api/generated';
 import { QueryErrorView } from '../QueryErrorView';
+import { useCloseScreen } from '../useCloseScreen';
 import { CommentBar } from './CommentBar';
 import { CommentList } from './CommentList';
 import { PostListItem } from './PostListItem';
@@ -16,9 +17,10 @@ import { SharedRecipe } from './SharedRecipe';
 export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'>): ReactElement {
   const { postId } = route.params;
   const { data: post, error, retry } = useRemotePost(postId);
+  const closeScreen = useCloseScreen();
   const listRef = useRef<FlashListRef<Comment>>(null);
   const inputRef = useRef<TextInput>(null);
-  const header = <NavigationBar title="Post" onBack={navigation.goBack} />;
+  const header = <NavigationBar title="Post" onBack={closeScreen} />;
 
   function scrollToLastComment(): void {
     // The new row has no layout until the next frame.
@@ -42,7 +44,7 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'
       postId={postId}
       isExpanded
       onOpenComments={() => inputRef.current?.focus()}
-      onRemoved={navigation.goBack}
+      onRemoved={closeScreen}
     />
   );
 

@@ -3,7 +3,7 @@ import { addPostRoutes } from '../../dev/api/postRoutes';
 import { buildRatedCoffee } from '../../dev/testing/catalogBuilders';
 import { createTestStore } from '../../dev/testing/createTestStore';
 import { FakeWebSocket } from '../../dev/testing/FakeWebSocket';
-import { buildPost, buildUserSummary } from '../../dev/testing/postBuilders';
+import { buildPost, buildUserSummary, buildViewerSummary } from '../../dev/testing/postBuilders';
 import { waitForState } from '../../dev/testing/waitForState';
 import type { Post } from '../../services/api/generated';
 import { postApi } from '../../services/api/postApi';
@@ -11,7 +11,7 @@ import { signOut, startSession } from '../session/thunks';
 import { selectAnnouncedPostIds, selectFeedPostIds, selectPost } from './selectors';
 import { revealAnnouncedPosts, setPostLiked } from './thunks';
 
-const { blockUser, getCoffee, getFeedPages, getPost } = postApi.endpoints;
+const { blockUser, getCoffee, getFeedPages, getPost, updateMe } = postApi.endpoints;
 const firstPost = buildPost({ id: 'first', likeCount: 4 });
 const secondPost = buildPost({ id: 'second', author: buildUserSummary({ id: 'user-9' }) });
 
@@ -177,6 +177,18 @@ describe('likes', () => {
     releaseLike();
     await likeRequest;
   });
+});
+
+test("a profile edit shows on the viewer's own posts only", async () => {
+  const { store } = await loadFeed([
+    buildPost({ id: 'own', author: buildViewerSummary() }),
+    firstPost,
+  ]);
+
+  await store.dispatch(updateMe.initiate({ userUpdate: { displayName: 'Robin V.' } }));
+
+  expect(selectPost(store.getState(), 'own')?.author.displayName).toBe('Robin V.');
+  expect(selectPost(store.getState(), 'first')).toEqual(firstPost);
 });
 
 describe('stored feed', () => {

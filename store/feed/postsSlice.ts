@@ -67,6 +67,15 @@ export const postsSlice = createSlice({
           postsAdapter.removeOne(state, meta.arg.originalArgs.id);
         }
       })
+      .addMatcher(endpoints.updateMe.matchFulfilled, (state, { payload: user }) => {
+        for (const { author } of Object.values(state.entities)) {
+          if (author.id === user.id) {
+            author.handle = user.handle ?? author.handle;
+            author.displayName = user.displayName ?? author.displayName;
+            author.avatarKey = user.avatarKey;
+          }
+        }
+      })
       .addMatcher(endpoints.blockUser.matchFulfilled, (state, { meta }) => {
         const blockedUserId = meta.arg.originalArgs.id;
         postsAdapter.removeMany(

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { DraftAttachment, PostDraft } from '../../domain/postDraft';
 import type { Post } from '../../services/api/generated';
 import type { FeedSnapshot } from '../../services/persistence/feedStorage';
+import { selectBagById, selectBrewById } from '../records/selectors';
 import type { RootState } from '../types';
 
 const SNAPSHOT_POST_COUNT = 50;
@@ -69,4 +71,13 @@ export function selectVisiblePostIds(state: RootState): string[] {
       ...visiblePosts.map(post => post.id),
     ]),
   ];
+}
+
+/** Returns the records that the draft's type attaches. Either may have been deleted since. */
+export function selectDraftAttachment(state: RootState, draft: PostDraft): DraftAttachment {
+  if (draft.type !== 'experience') {
+    return { bag: draft.bagId === null ? undefined : selectBagById(state, draft.bagId) };
+  }
+  const brew = draft.brewId === null ? undefined : selectBrewById(state, draft.brewId);
+  return { brew, bag: brew && selectBagById(state, brew.bagId) };
 }
