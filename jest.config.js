@@ -1,4 +1,5 @@
 const ES_MODULE_PACKAGE_PREFIXES = [
+  '@bugsnag',
   '@expo',
   '@react-native',
   '@react-navigation',

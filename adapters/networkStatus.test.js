@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+import { networkStatus } from './networkStatus';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+test.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('isConnected %s is reported as isOnline %s', (isConnected, expected) => {
+  const listener = jest.fn();
+  NetInfo.addEventListener.mockImplementation(emitState => emitState({ isConnected }));
+
+  networkStatus.subscribe(listener);
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});
