@@ -1,6 +1,7 @@
 import { getWaterLabel } from './brew';
 import { formatDuration } from './duration';
 import { roundDecimal } from './numbers';
+import { splitQuantity } from './recipeFormat';
 import type { BrewRecord } from './records';
 
 type NumericField = 'doseG' | 'waterG' | 'tempC' | 'timeSec' | 'rating';
@@ -45,7 +46,9 @@ export function listBrewChanges(brew: BrewRecord, previousBrew: BrewRecord): Bre
     if (brew.grind === null || previousBrew.grind === null || brew.grind === previousBrew.grind) {
       return null;
     }
-    return { label: `Grind ${previousBrew.grind} → ${brew.grind}`, isImprovement: false };
+    const { value, unit } = splitQuantity(previousBrew.grind);
+    const previousGrind = unit === splitQuantity(brew.grind).unit ? value : previousBrew.grind;
+    return { label: `Grind ${previousGrind} → ${brew.grind}`, isImprovement: false };
   }
 
   return [

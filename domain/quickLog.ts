@@ -27,18 +27,14 @@ export function listQuickLogPages(
   brews: readonly BrewRecord[],
   summaries: readonly BagSummary[],
 ): QuickLogPage[] {
-  const summariesByBagId = new Map(
-    summaries
-      .filter(({ bag }) => isBagOpen(bag) || bag.id === brews[0]?.bagId)
-      .map(summary => [summary.bag.id, summary]),
-  );
+  const summariesByBagId = new Map(summaries.map(summary => [summary.bag.id, summary]));
   const pages: QuickLogPage[] = [];
   for (const brew of brews) {
     const summary = summariesByBagId.get(brew.bagId);
-    if (
-      summary &&
-      !pages.some(page => page.summary === summary && page.template.method === brew.method)
-    ) {
+    if (summary === undefined || (pages.length > 0 && !isBagOpen(summary.bag))) {
+      continue;
+    }
+    if (!pages.some(page => page.summary === summary && page.template.method === brew.method)) {
       pages.push({ key: `${brew.bagId}:${brew.method}`, template: brew, summary });
     }
     if (pages.length === MAX_PAGE_COUNT) {

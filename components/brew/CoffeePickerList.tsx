@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { isBagOpen } from '../../domain/bag';
 import { formatDate } from '../../domain/dates';
 import { searchBags } from '../../domain/logbookSearch';
@@ -54,7 +55,7 @@ export function CoffeePickerList({
   ].filter(({ sectionBags }) => sectionBags.length > 0);
 
   return (
-    <>
+    <View testID="coffee-picker" className="gap-3">
       <SearchField value={query} onChangeText={setQuery} placeholder="Search your bags" />
       {children}
       {sections.length === 0 && (
@@ -86,6 +87,6 @@ export function CoffeePickerList({
           )}
         </Fragment>
       ))}
-    </>
+    </View>
   );
 }

@@ -34,7 +34,7 @@ export function BrewTimeField({
     <>
       <TextField
         label="Time"
-        placeholder="0:00"
+        placeholder="m:ss"
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
         autoCorrect={false}

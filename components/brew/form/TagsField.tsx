@@ -11,7 +11,7 @@ import { FieldError } from '../../FieldError';
 import { TextField } from '../../TextField';
 import type { BrewFormControl } from './brewFormControl';
 
-const INLINE_SUGGESTION_COUNT = 5;
+const INLINE_SUGGESTION_COUNT = 3;
 const SHEET_SUGGESTION_COUNT = 18;
 
 interface TagsFieldProps {

@@ -1,0 +1,325 @@
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { createTestApi } from '../../dev/api/createTestApi';
+import { buildBag, buildBrew } from '../../dev/testing/builders';
+import { buildCoffee } from '../../dev/testing/catalogBuilders';
+import { buildPost } from '../../dev/testing/postBuilders';
+import { renderApp, type RenderAppOptions, type RenderedApp } from '../../dev/testing/renderApp';
+import type { BrewFormParams } from '../../navigation/types';
+import { selectBags, selectBrews } from '../../store/records/selectors';
+
+const guji = buildBag();
+const tarrazu = buildBag({ id: 'tarrazu', roasterName: 'Field & Kiln', beanName: 'Tarrazú' });
+const gujiBrew = buildBrew({ grind: '24', timeSec: 185, rating: 4, notes: 'Sweet' });
+const tarrazuBrew = buildBrew({
+  bagId: tarrazu.id,
+  grind: '12',
+  doseG: 15,
+  brewedAt: '2026-03-09T08:00:00.000Z',
+});
+
+function renderForm(params?: BrewFormParams, options: RenderAppOptions = {}) {
+  return renderApp({
+    bags: [guji, tarrazu],
+    brews: [gujiBrew, tarrazuBrew],
+    route: { name: 'BrewForm', params },
+    ...options,
+  });
+}
+
+async function restartInForm({ api, platform }: RenderedApp, params?: BrewFormParams) {
+  await screen.unmountAsync();
+  return renderApp({ api, platform, route: { name: 'BrewForm', params } });
+}
+
+function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
+function fillField(label: string, text: string) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+async function chooseTarrazu({ user }: RenderedApp) {
+  await user.press(getButton(/Change coffee/));
+  await user.press(within(screen.getByTestId('coffee-picker')).getByText('Tarrazú'));
+  await screen.findByRole('button', { name: 'Change coffee: Tarrazú' });
+}
+
+/** Returns the latest brew after saving. */
+async function saveBrew({ user, store }: RenderedApp) {
+  await user.press(getButton('Save brew'));
+  return selectBrews(store.getState())[0];
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('defaults', () => {
+  test("choosing a bag fills that bag's last recipe", async () => {
+    const app = await renderForm();
+
+    await chooseTarrazu(app);
+
+    expect(screen.getByLabelText('Grind')).toHaveDisplayValue('12');
+  });
+
+  test('choosing a method fills its recipe without overwriting what was typed', async () => {
+    const { user } = await renderForm();
+    await fillField('Dose', '20');
+
+    await user.press(screen.getByRole('radio', { name: 'Espresso' }));
+
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('20');
+    expect(screen.getByLabelText('Yield')).toHaveDisplayValue('36');
+  });
+
+  test('Brew again copies the recipe and leaves time, rating and notes empty', async () => {
+    const app = await renderForm({ sourceBrewId: gujiBrew.id });
+
+    expect(await saveBrew(app)).toMatchObject({
+      grind: '24',
+      timeSec: null,
+      rating: null,
+      notes: null,
+    });
+  });
+
+  test('moving a recorded brew to another bag keeps its other fields', async () => {
+    const app = await renderForm({ brewId: gujiBrew.id });
+
+    await chooseTarrazu(app);
+
+    const { id, brewedAt, grind, timeSec, rating, notes } = gujiBrew;
+    expect(await saveBrew(app)).toMatchObject({
+      bagId: tarrazu.id,
+      id,
+      brewedAt,
+      grind,
+      timeSec,
+      rating,
+      notes,
+    });
+  });
+
+  test('the best brew of the bag and method is shown', async () => {
+    await renderForm();
+
+    expect(screen.getByText('Best so far: grind 24, 3:05')).toBeOnTheScreen();
+  });
+});
+
+describe('fields', () => {
+  test('dose 18,5 and water 300 give 18.5 g and 1:16.2', async () => {
+    const app = await renderForm();
+    await fillField('Dose', '18,5');
+    await fillField('Water', '300');
+
+    expect(await saveBrew(app)).toMatchObject({ doseG: 18.5 });
+    expect(screen.getByText('1:16.2')).toBeOnTheScreen();
+  });
+
+  test('three steps from 18 show 18.3', async () => {
+    const { user } = await renderForm();
+    const increaseButton = getButton('Increase dose');
+
+    await user.press(increaseButton);
+    await user.press(increaseButton);
+    await user.press(increaseButton);
+
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('18.3');
+  });
+
+  test('Save is disabled until a coffee is chosen', async () => {
+    await renderForm(undefined, { bags: [], brews: [] });
+
+    expect(getButton('Save brew')).toBeDisabled();
+  });
+
+  test('a timer backgrounded at 0:20 for 150 s shows 2:50', async () => {
+    const { user } = await renderForm();
+    await user.press(getButton('Brew timer'));
+    await user.press(getButton('Start'));
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+    // The clock advances in the background, but no timer callback runs.
+    jest.setSystemTime(Date.now() + 150_000);
+
+    await waitFor(() => expect(screen.getByRole('timer')).toHaveTextContent('2:50'));
+  });
+
+  test('stopping the timer fills the time', async () => {
+    const { user } = await renderForm();
+    await user.press(getButton('Brew timer'));
+    await user.press(getButton('Start'));
+    jest.setSystemTime(Date.now() + 28_000);
+
+    await user.press(getButton('Stop and use this time'));
+
+    expect(screen.getByLabelText('Time')).toHaveDisplayValue('28 s');
+  });
+
+  test('suggested and typed flavours are saved once each', async () => {
+    const app = await renderForm();
+    await app.user.press(screen.getByRole('checkbox', { name: 'Berry' }));
+    await app.user.press(getButton('Add a flavour'));
+    await fillField('Your own flavours', 'Fig, berry');
+    await app.user.press(getButton('Done'));
+
+    expect(await saveBrew(app)).toMatchObject({ tags: ['Berry', 'Fig'] });
+  });
+
+  test('a chosen date is saved', async () => {
+    const brewedAt = '2026-03-11T06:45:00.000Z';
+    const app = await renderForm();
+    await app.user.press(getButton(/Brewed on/));
+
+    await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', new Date(brewedAt));
+
+    expect(await saveBrew(app)).toMatchObject({ brewedAt });
+  });
+
+  test('only the last chosen photo stays on the device', async () => {
+    const app = await renderForm();
+    await act(async () => app.platform.networkStatus.setOnline(false));
+    await app.user.press(getButton('Choose a photo'));
+    await app.user.press(getButton('Choose a photo'));
+
+    const brew = await saveBrew(app);
+
+    expect([...app.platform.files.photoFileNames]).toEqual([brew?.localPhoto?.fileName]);
+  });
+});
+
+describe('visibility', () => {
+  test('repeating a public brew gives a private one', async () => {
+    const publicBrew = buildBrew({ visibility: 'public' });
+    const app = await renderForm({ sourceBrewId: publicBrew.id }, { brews: [publicBrew] });
+
+    expect(await saveBrew(app)).toMatchObject({ visibility: 'private' });
+  });
+
+  test("a new brew takes the user's default", async () => {
+    const app = await renderForm(undefined, { user: { defaultVisibility: 'public' } });
+
+    expect(await saveBrew(app)).toMatchObject({ visibility: 'public' });
+  });
+
+  test('the switch says what becomes public', async () => {
+    const { user } = await renderForm();
+
+    await user.press(screen.getByRole('switch', { name: 'Public' }));
+
+    expect(
+      screen.getByText(/Everyone can see the coffee.*Notes and photos stay private/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('drafts', () => {
+  test('typed text survives a restart', async () => {
+    const app = await renderForm({ bagId: tarrazu.id });
+    await fillField('Notes', 'Half a thought');
+
+    await restartInForm(app);
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('a restored invalid value disables Save', async () => {
+    const app = await renderForm();
+    await fillField('Dose', '0');
+
+    await restartInForm(app);
+
+    expect(getButton('Save brew')).toBeDisabled();
+  });
+
+  test("another bag's draft is offered, not applied", async () => {
+    const app = await renderForm({ bagId: tarrazu.id });
+    await fillField('Notes', 'Half a thought');
+
+    await restartInForm(app, { bagId: guji.id });
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+    expect(getButton('Resume')).toBeOnTheScreen();
+  });
+
+  test('saving removes the draft', async () => {
+    const app = await renderForm();
+    await fillField('Notes', 'Saved');
+    await saveBrew(app);
+
+    await restartInForm(app);
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+  });
+
+  test('Start over removes the draft', async () => {
+    const firstRun = await renderForm();
+    await fillField('Notes', 'Half a thought');
+    const secondRun = await restartInForm(firstRun);
+
+    await secondRun.user.press(getButton('Start over'));
+    await restartInForm(secondRun);
+
+    expect(screen.queryByText('We kept your draft.')).not.toBeOnTheScreen();
+  });
+});
+
+describe('catalog coffees', () => {
+  const coffee = buildCoffee({ roasterName: 'Small Hours', beanName: 'Gatomboya AA' });
+
+  function renderCoffeeForm(response: typeof coffee) {
+    const api = createTestApi();
+    api.setResponse('GET /coffees/:id', { ...response, recentPosts: [] });
+    return renderForm({ coffeeId: response.id }, { api });
+  }
+
+  test('a bag of a new coffee is created on save', async () => {
+    const app = await renderCoffeeForm(coffee);
+    await screen.findByText('Gatomboya AA');
+    expect(selectBags(app.store.getState())).toHaveLength(2);
+
+    const brew = await saveBrew(app);
+
+    expect(selectBags(app.store.getState())).toContainEqual(
+      expect.objectContaining({ id: brew?.bagId, beanName: 'Gatomboya AA' }),
+    );
+  });
+
+  test('an open bag of the coffee is reused', async () => {
+    const app = await renderCoffeeForm({
+      ...coffee,
+      roasterName: 'FIELD & KILN',
+      beanName: 'Tarrazú',
+    });
+    await screen.findByRole('button', { name: 'Save brew' });
+
+    expect(await saveBrew(app)).toMatchObject({ bagId: tarrazu.id });
+  });
+
+  test('a post supplies its recipe but not its results', async () => {
+    const recipe = {
+      method: 'aeropress',
+      doseG: 14,
+      waterG: 210,
+      grind: 'fine',
+      tempC: 85,
+    } as const;
+    const post = buildPost({
+      coffee,
+      brew: { ...buildBrew(recipe), timeSec: 90, rating: 5, coffee },
+    });
+    const api = createTestApi();
+    api.setResponse('GET /posts/:id', post);
+    const app = await renderForm({ postId: post.id }, { api });
+    await screen.findByText('Gatomboya AA');
+
+    expect(await saveBrew(app)).toMatchObject({ ...recipe, timeSec: null, rating: null });
+  });
+
+  test('an unreadable coffee is reported as unavailable', async () => {
+    await renderForm({ coffeeId: coffee.id });
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+});
