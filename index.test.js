@@ -2,7 +2,6 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import BootSplash from 'react-native-bootsplash';
 import { resetGenericPassword } from 'react-native-keychain';
-import './index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () =>
@@ -16,6 +15,11 @@ jest.mock('react-native-keychain', () => ({ resetGenericPassword: jest.fn() }));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
+
+beforeAll(() => {
+  process.env.EXPO_PUBLIC_API_URL = 'https://api.peaberry.test';
+  require('./index');
+});
 
 test('a first launch replaces the splash screen with Sign in', async () => {
   const [RootComponent] = registerRootComponent.mock.lastCall;

@@ -17,7 +17,10 @@ function startWithNativeClient(apiKey) {
     getPayloadInfo: () => ({ breadcrumbs: [], threads: [] }),
     leaveBreadcrumb: jest.fn(),
   };
-  require('react-native').NativeModules.BugsnagReactNative = nativeClient;
+  Object.assign(require('react-native').NativeModules, {
+    BugsnagReactNative: nativeClient,
+    BugsnagReactNativeEmitter: { addListener: jest.fn(), removeListeners: jest.fn() },
+  });
   const crashReporter = require('./crashReporter').startCrashReporter();
   const report = new Promise(resolve => nativeClient.dispatch.mockImplementation(resolve));
   return { crashReporter, nativeClient, report };

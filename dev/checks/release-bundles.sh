@@ -6,6 +6,8 @@ cd "$(dirname "$0")/../.."
 export EXPO_NO_TELEMETRY=1 EXPO_OFFLINE=1 EXPO_PUBLIC_API_URL=https://api.peaberry.test
 output_directory=$(mktemp -d)
 trap 'rm -rf "$output_directory"' EXIT
+# Metro's cache holds inlined EXPO_PUBLIC_* values, so a real build must not share it.
+export TMPDIR=$output_directory
 
 case "$(uname)" in
   Darwin) hermesc=node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
@@ -22,6 +24,11 @@ for platform in ios android; do
   node --print 'require(process.argv[1]).sources.join("\n")' "$bundle.map.json" >"$bundle.sources"
   if grep -E "^($PWD)?/(dev|e2e)/|/node_modules/react-native-web/" "$bundle.sources"; then
     echo "The $platform release bundle contains the development modules listed above." >&2
+    exit 1
+  fi
+
+  if ! grep -q 'flex-row.:' "$bundle"; then
+    echo "The $platform release bundle lacks NativeWind's compiled styles." >&2
     exit 1
   fi
 

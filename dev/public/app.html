@@ -30,6 +30,15 @@
         outline: none;
         min-width: 0;
       }
+      /* On phones a multiline field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
+      /* On phones a covered screen keeps its layout. Without one, FlashList renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #date-time-dialog {
         display: grid;
         grid-template-columns: 1fr 1fr;
