@@ -22,6 +22,15 @@ func BuildBrew(bagID uuid.UUID) api.BrewWrite {
 	return api.BrewWrite{ID: uuid.New(), UpdatedAt: now, BagID: bagID, Method: string(api.BrewMethodPourOver), BrewedAt: now}
 }
 
+// BuildBrews returns count results of BuildBrew, for api.SyncRequest.Brews.
+func BuildBrews(bagID uuid.UUID, count int) *[]api.BrewWrite {
+	writes := make([]api.BrewWrite, count)
+	for i := range writes {
+		writes[i] = BuildBrew(bagID)
+	}
+	return &writes
+}
+
 // Sync sends a sync request that must succeed. Single records may still be rejected.
 func (u *User) Sync(t testing.TB, request api.SyncRequest) api.SyncResponse {
 	t.Helper()

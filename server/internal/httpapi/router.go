@@ -40,7 +40,6 @@ type Dependencies struct {
 
 // handlers implements api.StrictServerInterface with one embedded struct per area.
 type handlers struct {
-	pendingOperations
 	systemHandlers
 	authHandlers
 	accountHandlers

@@ -17,7 +17,7 @@ type page struct {
 }
 
 func pullChanges(tx *gorm.DB, userID uuid.UUID, request Request, latestVersion int64) (Result, error) {
-	nextPage, err := findPage(tx, userID, request.Cursor)
+	nextPage, err := findPage(tx, userID, request.Cursor, latestVersion)
 	if err != nil {
 		return Result{}, err
 	}
@@ -42,18 +42,20 @@ func pullChanges(tx *gorm.DB, userID uuid.UUID, request Request, latestVersion i
 	return result, nil
 }
 
-// findPage returns the range that holds the next maxBatchSize records after cursor. Versions have
-// gaps, because each write replaces its record's previous version.
-func findPage(tx *gorm.DB, userID uuid.UUID, cursor int64) (page, error) {
+// findPage returns the range that holds the next maxBatchSize records after cursor, or all the
+// remaining ones. Versions have gaps, because each write replaces its record's previous version.
+func findPage(tx *gorm.DB, userID uuid.UUID, cursor, latestVersion int64) (page, error) {
 	const nextVersions = ` WHERE user_id = @user AND version > @cursor ORDER BY version LIMIT @limit`
-	nextPage := page{userID: userID, after: cursor}
+	nextPage := page{userID: userID, after: cursor, through: latestVersion}
+	if latestVersion-cursor <= maxBatchSize {
+		return nextPage, nil
+	}
+	// Without a result row, Scan leaves through at latestVersion.
 	err := tx.Raw(`
-		SELECT coalesce(max(version), @cursor) FROM (
-			(SELECT version FROM bags`+nextVersions+`)
-			UNION ALL (SELECT version FROM brews`+nextVersions+`)
-			UNION ALL (SELECT version FROM brew_tombstones`+nextVersions+`)
-			ORDER BY version LIMIT @limit
-		) AS versions`,
+		(SELECT version FROM bags`+nextVersions+`)
+		UNION ALL (SELECT version FROM brews`+nextVersions+`)
+		UNION ALL (SELECT version FROM brew_tombstones`+nextVersions+`)
+		ORDER BY version OFFSET @limit - 1 LIMIT 1`,
 		map[string]any{"user": userID, "cursor": cursor, "limit": maxBatchSize},
 	).Scan(&nextPage.through).Error
 	if err != nil {
