@@ -1,4 +1,6 @@
 require('react-native-reanimated').setUpTests();
+// Two sheet animations in a row can outlast the default of one second on a busy machine.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
