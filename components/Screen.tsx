@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -13,13 +13,13 @@ import { useBottomInset } from './useListContentStyle';
 
 // Keeps the rest of the focused field, and its error, above the keyboard.
 const CARET_CLEARANCE = 56;
-// Beyond this offset the content of a hero would show through the status bar.
-const HERO_SCROLL_THRESHOLD = 16;
 
 interface ScreenProps {
   /** Fixed above the content. */
   header?: ReactNode;
-  /** Replaces `header`: it extends under the status bar and scrolls with the content. */
+  /** Background of the status bar and `header`. Use the color of `hero`. */
+  headerColor?: string;
+  /** Spans the full width below `header`, and scrolls with the content. */
   hero?: ReactNode;
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;
@@ -30,6 +30,7 @@ interface ScreenProps {
 
 export function Screen({
   header,
+  headerColor,
   hero,
   footer,
   scrollable = true,
@@ -39,7 +40,6 @@ export function Screen({
   const bottomInset = useBottomInset();
   const { setBottomOffset } = useToast();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
-  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
   const footerHeight = footer ? measuredFooterHeight : 0;
 
   useFocusEffect(
@@ -48,10 +48,6 @@ export function Screen({
       [bottomInset, footerHeight, setBottomOffset],
     ),
   );
-
-  function trackHeroScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setIsHeroScrolled(nativeEvent.contentOffset.y > HERO_SCROLL_THRESHOLD);
-  }
 
   const footerBar = footer ? (
     <View className="bg-background" style={{ paddingBottom: bottomInset }}>
@@ -65,8 +61,12 @@ export function Screen({
   ) : null;
 
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: hero ? 0 : insets.top }}>
-      {header}
+    <View className="flex-1 bg-background">
+      <View
+        style={{ paddingTop: hero && !headerColor ? 0 : insets.top, backgroundColor: headerColor }}
+      >
+        {header}
+      </View>
       {scrollable ? (
         <>
           <KeyboardAwareScrollView
@@ -74,7 +74,6 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             contentContainerStyle={{ flexGrow: 1 }}
-            onScroll={hero ? trackHeroScroll : undefined}
           >
             {hero}
             <View
@@ -96,9 +95,6 @@ export function Screen({
           <View className="flex-1">{children}</View>
           {footerBar}
         </KeyboardAvoidingView>
-      )}
-      {isHeroScrolled && (
-        <View className="absolute inset-x-0 top-0 bg-background" style={{ height: insets.top }} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import type { CoffeeNames } from '../../domain/bag';
 import { bagPalettes, getBagDesign, type BagDesign } from '../../theme/bagDesign';
@@ -9,6 +9,7 @@ import { BagShape } from './BagShape';
 const FAN_WIDTH = 190;
 const FAN_HEIGHT = 132;
 const BACKDROP_TO_HEIGHT_RATIO = 1.64;
+const MIN_TALL_WINDOW_HEIGHT = 740;
 
 const defaultDesigns: BagDesign[] = [
   { palette: bagPalettes[0], motif: 'sunrise', initials: 'RR' },
@@ -19,11 +20,18 @@ const defaultDesigns: BagDesign[] = [
 interface BagFanProps {
   /** The first three are drawn: center, left, right. Without it the fan is a generic illustration. */
   coffees?: readonly CoffeeNames[];
+  /** By default smaller on short phones, to leave room for the buttons below. */
   height?: number;
   hasBackdrop?: boolean;
 }
 
-export function BagFan({ coffees, height = 140, hasBackdrop = false }: BagFanProps): ReactElement {
+export function BagFan({
+  coffees,
+  height: fixedHeight,
+  hasBackdrop = false,
+}: BagFanProps): ReactElement {
+  const windowHeight = useWindowDimensions().height;
+  const height = fixedHeight ?? (windowHeight < MIN_TALL_WINDOW_HEIGHT ? 88 : 140);
   const [center, left, right] = coffees?.slice(0, 3).map(getBagDesign) ?? defaultDesigns;
   const backdropSize = hasBackdrop ? height * BACKDROP_TO_HEIGHT_RATIO : undefined;
   return (

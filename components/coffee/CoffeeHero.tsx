@@ -9,7 +9,7 @@ const BAG_HEIGHT_TO_WINDOW_WIDTH_RATIO = 0.38;
 
 interface CoffeeHeroProps {
   coffee: CoffeeNames;
-  navigationBar: ReactNode;
+  navigationBar?: ReactNode;
   /** The text column beside the bag. */
   children: ReactNode;
 }
@@ -19,7 +19,7 @@ export function CoffeeHero({ coffee, navigationBar, children }: CoffeeHeroProps)
   const { width } = useWindowDimensions();
   return (
     <HeroHeader color={tint}>
-      {navigationBar}
+      {navigationBar && <View className="pt-12">{navigationBar}</View>}
       <View className="flex-row items-center pb-5 pl-gutter pr-2.5">
         <View className="flex-1 items-start gap-1">{children}</View>
         <BagArtwork coffee={coffee} height={width * BAG_HEIGHT_TO_WINDOW_WIDTH_RATIO} />

@@ -6,10 +6,14 @@ import { Typography } from '../../components/Typography';
 
 const FAN_TO_WINDOW_HEIGHT_RATIO = 0.2;
 
-export function BrandHeader(): ReactElement {
+interface BrandHeaderProps {
+  color: string;
+}
+
+export function BrandHeader({ color }: BrandHeaderProps): ReactElement {
   const { height } = useWindowDimensions();
   return (
-    <HeroHeader>
+    <HeroHeader color={color}>
       <View className="items-center px-gutter pb-6 pt-7">
         <BagFan height={height * FAN_TO_WINDOW_HEIGHT_RATIO} />
         <Typography role="heading" variant="display">

@@ -2,7 +2,6 @@ import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';
@@ -13,8 +12,8 @@ import { ProfileForm } from './ProfileForm';
 export function ProfileSetupScreen({ navigation }: ScreenProps<'ProfileSetup'>): ReactElement {
   const { signOut } = useSession();
   return (
-    <Screen header={<NavigationBar />}>
-      <FormIntro title="Set up your profile">
+    <Screen>
+      <FormIntro title="Set up your profile" className="mt-6">
         People see this when you post or comment. Your logbook stays private.
       </FormIntro>
       <ProfileForm submitLabel="Open my logbook">

@@ -11,6 +11,7 @@ import { useAuthentication } from '../../hooks/useAuthentication';
 import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps, StackParamList } from '../../navigation/types';
+import { useColors } from '../../theme/useColors';
 import { BrandHeader } from './BrandHeader';
 import { FooterPrompt } from './FooterPrompt';
 import { currentPasswordInputProps, emailInputProps } from './inputPresets';
@@ -20,6 +21,7 @@ import { useFormSubmit } from './useFormSubmit';
 type CodePurpose = StackParamList['CodeEntry']['purpose'];
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { surfaceMuted } = useColors();
   const { isExpired } = useSession();
   const { signIn } = useAuthentication();
   const codeRequest = useCodeRequest();
@@ -46,7 +48,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   }
 
   return (
-    <Screen hero={<BrandHeader />}>
+    <Screen headerColor={surfaceMuted} hero={<BrandHeader color={surfaceMuted} />}>
       {isExpired && (
         <Notice
           title="Your session has ended"

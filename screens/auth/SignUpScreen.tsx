@@ -35,7 +35,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
 
   return (
     <Screen header={<NavigationBar onBack={navigation.goBack} />}>
-      <FormIntro title="Start your logbook">An account keeps every brew backed up.</FormIntro>
+      <FormIntro title="Start your logbook">An account backs up every brew.</FormIntro>
       <FormTextField
         {...emailInputProps}
         control={form.control}

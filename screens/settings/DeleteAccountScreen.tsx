@@ -50,20 +50,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   });
 
   return (
-    <Screen
-      header={<NavigationBar title="Delete account" onBack={navigation.goBack} />}
-      footer={
-        <>
-          <SubmitError error={submitError} onRetry={submit} />
-          <Button
-            label="Delete my account"
-            loading={isSubmitting}
-            disabled={!form.formState.isValid}
-            onPress={submit}
-          />
-        </>
-      }
-    >
+    <Screen header={<NavigationBar title="Delete account" onBack={navigation.goBack} />}>
       <FormIntro title="This is permanent">
         We can't bring anything back, so export a copy first if you might want it.
       </FormIntro>
@@ -84,6 +71,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         autoCorrect={false}
         returnKeyType="done"
         className="mt-2"
+      />
+      <SubmitError error={submitError} onRetry={submit} />
+      <Button
+        label="Delete my account"
+        loading={isSubmitting}
+        disabled={!form.formState.isValid}
+        onPress={submit}
       />
     </Screen>
   );
