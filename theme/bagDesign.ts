@@ -162,3 +162,9 @@ export function getBagDesign({ roasterName, beanName }: CoffeeNames): BagDesign 
 export function getIdentityColor(text: string): string {
   return selectByHash(identityColors, hashText(text));
 }
+
+/** Returns the background color that matches the coffee's bag artwork. */
+export function getCoffeeTint(coffee: CoffeeNames, isDark: boolean): string {
+  const { palette } = getBagDesign(coffee);
+  return isDark ? palette.darkTint : palette.lightTint;
+}
