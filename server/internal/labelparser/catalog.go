@@ -10,7 +10,6 @@ const (
 	// Less similarity is needed where the OCR confidence shows that characters were misread.
 	minLegibleSimilarity   = 0.8
 	minIllegibleSimilarity = 0.65
-	legibleConfidence      = 0.9
 
 	// minEmbeddedNameLength is the length from which a name is recognized inside other text.
 	minEmbeddedNameLength = 6

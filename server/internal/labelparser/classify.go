@@ -1,7 +1,9 @@
 package labelparser
 
 import (
+	"cmp"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -21,6 +23,8 @@ const (
 const (
 	minSentenceTokenCount = 4
 	maxHeadingTokenCount  = 8
+	// A short row that is this much larger than ordinary text is a heading, whatever its words.
+	minDisplayHeightRatio = 1.7
 )
 
 var (
@@ -33,26 +37,45 @@ var (
 )
 
 func classifyRows(rows []*row) {
+	bodyHeight := findBodyHeight(rows)
 	for _, current := range rows {
-		current.kind = classifyRow(current)
+		current.kind = classifyRow(current, bodyHeight)
 	}
-	// The last row of a paragraph can be as short as a heading.
 	for _, current := range rows {
-		startsInLowerCase := strings.IndexFunc(current.Text, unicode.IsLower) == 0
-		continuesSentence := current.sharesBlockWith(current.above) && current.above.kind == kindSentence
-		if current.kind == kindHeading && continuesSentence && (startsInLowerCase || strings.HasSuffix(current.Text, ".")) {
+		if current.kind == kindHeading && continuesParagraph(current) {
 			current.kind = kindSentence
 		}
 	}
 }
 
-func classifyRow(current *row) rowKind {
+// continuesParagraph is true for the last row of a paragraph or a list, which can be as short as a heading.
+func continuesParagraph(current *row) bool {
+	if !current.sharesBlockWith(current.above) || current.above.kind == kindHeading {
+		return false
+	}
+	startsInLowerCase := strings.IndexFunc(current.Text, unicode.IsLower) == 0
+	return startsInLowerCase || strings.HasSuffix(current.Text, ".") || strings.HasSuffix(current.above.Text, ",")
+}
+
+// findBodyHeight returns the height of ordinary text: the lower tercile, as a bag may have few rows.
+func findBodyHeight(rows []*row) float64 {
+	if len(rows) == 0 {
+		return 0
+	}
+	byHeight := slices.SortedFunc(slices.Values(rows), func(a, b *row) int { return cmp.Compare(a.Box.Height, b.Box.Height) })
+	return byHeight[len(rows)/3].Box.Height
+}
+
+func classifyRow(current *row, bodyHeight float64) rowKind {
+	isDisplayType := current.Box.Height >= minDisplayHeightRatio*bodyHeight && len(current.tokens) <= minSentenceTokenCount
 	switch {
 	case findWebName(current.Text) != "":
 		return kindWebAddress
 	case current.tokens[0].isKey || current.tokens[0].field != fieldNone:
 		return kindKeyValue
-	case isFlavorList(current.tokens):
+	case isDisplayType:
+		return kindHeading
+	case isFlavorList(current):
 		return kindFlavors
 	case isSentence(current.tokens):
 		return kindSentence
@@ -61,10 +84,23 @@ func classifyRow(current *row) rowKind {
 	}
 }
 
-// isFlavorList needs two flavors, because many names contain one.
-func isFlavorList(tokens tokenList) bool {
-	flavorCount := tokens.countCategory(categoryFlavor)
-	return flavorCount >= 2 && 2*flavorCount >= len(tokens.removeCategory(categoryConnector))
+// isFlavorList needs more evidence than one flavor, because many names contain one.
+func isFlavorList(current *row) bool {
+	flavorCount := current.tokens.countCategory(categoryFlavor)
+	isList := current.tokens.countFunc((*token).startsSegment) >= 2 && !current.tokens.hasCategory(categoryCountry)
+	return (isList && flavorCount > 0) || (current.tokens.isMostlyFlavors() && (flavorCount >= 2 || current.hasFlavorNeighbor()))
+}
+
+func (l tokenList) isMostlyFlavors() bool {
+	return l.hasCategory(categoryFlavor) && 2*l.countCategory(categoryFlavor) >= len(l.removeCategory(categoryConnector))
+}
+
+// hasFlavorNeighbor reports whether the row continues a list of flavors that is set one to a line.
+func (r *row) hasFlavorNeighbor() bool {
+	return slices.ContainsFunc([]*row{r.above, r.below}, func(neighbor *row) bool {
+		return r.isWithin(neighbor, maxAdjacentGap) && measureHeightRatio(r.Box, neighbor.Box) <= maxBlockHeightRatio &&
+			neighbor.tokens.isMostlyFlavors()
+	})
 }
 
 func isSentence(tokens tokenList) bool {

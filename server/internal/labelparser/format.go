@@ -22,6 +22,24 @@ var (
 	elisionPattern   = regexp.MustCompile(`^[DLO]['’]\p{Ll}`)
 )
 
+func formatRoasterName(p phrase) string {
+	return formatName(slices.Concat(p.findBusinessPrefix(), p.tokens, p.findBusinessSuffix()))
+}
+
+// formatBeanName completes a name that is only a region, a variety or a grade with the country printed before it.
+func formatBeanName(p phrase) string {
+	first := p.getFirstRow()
+	preceding := first.tokens[:max(slices.Index(first.tokens, p.tokens[0]), 0)]
+	if len(preceding) == 0 && first.isWithin(first.above, maxAdjacentGap) {
+		preceding = first.above.tokens
+	}
+	if len(preceding) == 1 && preceding.hasCategory(categoryCountry) &&
+		p.tokens.hasOnlyCategory(categoryRegion, categoryVariety, categoryProductWord, categoryProcess) {
+		return formatName(slices.Concat(preceding, p.tokens))
+	}
+	return formatName(p.tokens)
+}
+
 // formatName joins tokens in title case, with the vocabulary's spelling and without list punctuation.
 func formatName(tokens tokenList) string {
 	var builder strings.Builder

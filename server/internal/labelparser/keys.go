@@ -9,27 +9,33 @@ import (
 type labelField string
 
 const (
-	fieldNone       labelField = ""
-	fieldRoaster    labelField = "roaster"
-	fieldName       labelField = "name"
-	fieldFarm       labelField = "farm"
-	fieldProducer   labelField = "producer"
-	fieldOrigin     labelField = "origin"
-	fieldRegion     labelField = "region"
-	fieldProcess    labelField = "process"
-	fieldRoastLevel labelField = "roastLevel"
-	fieldRoastDate  labelField = "roastDate"
-	fieldExpiryDate labelField = "expiryDate"
-	fieldVariety    labelField = "variety"
-	fieldFlavor     labelField = "flavor"
-	fieldWeight     labelField = "weight"
+	fieldNone        labelField = ""
+	fieldRoaster     labelField = "roaster"
+	fieldName        labelField = "name"
+	fieldFarm        labelField = "farm"
+	fieldProducer    labelField = "producer"
+	fieldOrigin      labelField = "origin"
+	fieldRegion      labelField = "region"
+	fieldProcess     labelField = "process"
+	fieldRoastLevel  labelField = "roastLevel"
+	fieldRoastDate   labelField = "roastDate"
+	fieldExpiryDate  labelField = "expiryDate"
+	fieldHarvestDate labelField = "harvestDate"
+	fieldVariety     labelField = "variety"
+	fieldFlavor      labelField = "flavor"
+	fieldOther       labelField = "other"
+	fieldWeight      labelField = "weight"
 )
 
 // The largest gaps between a key and its value, in multiples of the type height.
 const (
 	maxValueGapRight = 8.0
 	maxValueGapBelow = 1.5
+	maxValueGapAbove = 0.5
 )
+
+// maxValueHeightRatio keeps a heading from becoming the value of a nearby key.
+const maxValueHeightRatio = 2.2
 
 // assignKeys marks the keys of rows and sets the field of the tokens that form their values.
 func assignKeys(rows []*row) {
@@ -53,7 +59,10 @@ func assignKeys(rows []*row) {
 
 // getKeyField returns the field that the token would introduce as a key.
 func (t *token) getKeyField() labelField {
-	key, _ := t.findTerm(categoryKey)
+	key, isListed := t.findTerm(categoryKey)
+	if t.isKey && !isListed {
+		return fieldOther
+	}
 	return labelField(key.value)
 }
 
@@ -63,24 +72,26 @@ func markKeys(current *row) {
 	hasOnlyKeys := current.tokens.hasOnlyCategory(categoryKey)
 	hasEarlierKey := false
 	for index, t := range current.tokens {
-		key, isFound := t.findTerm(categoryKey)
-		if !isFound {
-			continue
-		}
+		key, isListed := t.findTerm(categoryKey)
 		hasColon := strings.HasSuffix(current.Text, ":")
 		if index+1 < len(current.tokens) {
 			hasColon = strings.Contains(current.tokens[index+1].separator, ":")
 		}
 		isInKeyPosition := index == 0 || hasEarlierKey || t.startsSegment()
-		t.isKey = hasColon || hasOnlyKeys || (isInKeyPosition && !key.isAmbiguous)
+		if isListed {
+			t.isKey = hasColon || hasOnlyKeys || (isInKeyPosition && !key.isAmbiguous)
+		} else {
+			t.isKey = hasColon && index == 0 && t.isUnknownWord()
+		}
 		hasEarlierKey = hasEarlierKey || t.isKey
 	}
 }
 
-// findValueRow returns the row beside or below keyRow that holds its value, or nil.
+// findValueRow returns the row beside, below or above keyRow that holds its value, or nil.
 func findValueRow(keyRow *row) *row {
-	hasValueRight := keyRow.isWithin(keyRow.right, maxValueGapRight) && !keyRow.right.tokens[0].isKey
-	hasValueBelow := keyRow.isWithin(keyRow.below, maxValueGapBelow) && !keyRow.below.tokens[0].isKey
+	canBeValue := func(r *row) bool { return !r.tokens[0].isKey && r.Box.Height <= maxValueHeightRatio*keyRow.Box.Height }
+	hasValueRight := keyRow.isWithin(keyRow.right, maxValueGapRight) && canBeValue(keyRow.right)
+	hasValueBelow := keyRow.isWithin(keyRow.below, maxValueGapBelow) && canBeValue(keyRow.below)
 	if hasValueRight && hasValueBelow {
 		hasValueRight = measureDistance(keyRow.Box, keyRow.right.Box)/maxValueGapRight < measureDistance(keyRow.Box, keyRow.below.Box)/maxValueGapBelow
 	}
@@ -89,6 +100,8 @@ func findValueRow(keyRow *row) *row {
 		return keyRow.right
 	case hasValueBelow:
 		return keyRow.below
+	case keyRow.tokens[0].isKey && keyRow.isWithin(keyRow.above, maxValueGapAbove) && canBeValue(keyRow.above):
+		return keyRow.above
 	default:
 		return nil
 	}

@@ -9,6 +9,7 @@ import (
 
 const (
 	maxPhraseSegmentCount = 3
+	maxPhraseRowCount     = 3
 	maxPhraseTokenCount   = 7
 	maxPhraseLength       = 60
 
@@ -33,7 +34,7 @@ func (p phrase) overlaps(other phrase) bool {
 	return slices.ContainsFunc(p.tokens, func(t *token) bool { return slices.Contains(other.tokens, t) })
 }
 
-// listPhrases returns every run of segments that may be a name, with and without its boilerplate.
+// listPhrases returns every run of segments and every stack of rows that may be a name, with and without its boilerplate.
 func listPhrases(rows []*row) []phrase {
 	var phrases []phrase
 	for _, current := range rows {
@@ -43,45 +44,40 @@ func listPhrases(rows []*row) []phrase {
 			continue
 		}
 		segments := listSegments(current)
-		stackedSegments := slices.Concat(segments, listSegmentsBelow(current, maxPhraseSegmentCount-1))
 		for start := range segments {
-			var run phrase
-			for _, segment := range stackedSegments[start:min(start+maxPhraseSegmentCount, len(stackedSegments))] {
-				run = phrase{slices.Concat(run.tokens, segment.tokens), slices.Compact(slices.Concat(run.rows, segment.rows))}
-				phrases = appendVariants(phrases, run)
+			for end := start + 1; end <= min(start+maxPhraseSegmentCount, len(segments)); end++ {
+				phrases = appendVariants(phrases, phrase{slices.Concat(segments[start:end]...), []*row{current}})
 			}
+		}
+		stack := phrase{current.tokens, []*row{current}}
+		for len(stack.rows) < maxPhraseRowCount && canStack(stack.getLastRow(), stack.getLastRow().below) {
+			next := stack.getLastRow().below
+			stack = phrase{slices.Concat(stack.tokens, next.tokens), append(slices.Clip(stack.rows), next)}
+			phrases = appendVariants(phrases, stack)
 		}
 	}
 	return phrases
 }
 
 // listSegments splits a row wherever a name can end, and leaves out its keys.
-func listSegments(current *row) []phrase {
-	var segments []phrase
+func listSegments(current *row) []tokenList {
+	var segments []tokenList
 	for index, t := range current.tokens {
 		if t.isKey {
 			continue
 		}
 		if index == 0 || isNameBoundary(current.tokens[index-1], t) {
-			segments = append(segments, phrase{rows: []*row{current}})
+			segments = append(segments, nil)
 		}
-		segments[len(segments)-1].tokens = append(segments[len(segments)-1].tokens, t)
+		segments[len(segments)-1] = append(segments[len(segments)-1], t)
 	}
 	return segments
 }
 
 func isNameBoundary(previous, next *token) bool {
 	isAbbreviation := strings.TrimSpace(next.separator) == "." && len(previous.folded) <= 2
-	endsRoasterName := previous.hasCategory(categoryRoasterWord) && !next.hasCategory(categoryCompanyWord)
+	endsRoasterName := previous.hasCategory(categoryRoasterWord, categoryCompanyWord) && !next.hasCategory(categoryRoasterWord, categoryCompanyWord)
 	return previous.isKey || endsRoasterName || next.folded == "by" || (next.startsSegment() && !isAbbreviation)
-}
-
-// listSegmentsBelow returns the segments of up to rowCount rows that may continue a name in current.
-func listSegmentsBelow(current *row, rowCount int) []phrase {
-	if rowCount == 0 || !canStack(current, current.below) {
-		return nil
-	}
-	return slices.Concat(listSegments(current.below), listSegmentsBelow(current.below, rowCount-1))
 }
 
 func canStack(upper, lower *row) bool {
@@ -112,7 +108,7 @@ func isBoilerplate(t *token) bool {
 }
 
 func isDetail(t *token) bool {
-	return isBoilerplate(t) || t.hasCategory(categoryCountry, categoryProcess)
+	return isBoilerplate(t) || t.hasCategory(categoryCountry) || (t.hasCategory(categoryProcess) && !t.hasCategory(categoryFlavor))
 }
 
 func canBeName(p phrase) bool {
@@ -125,7 +121,8 @@ func canBeName(p phrase) bool {
 		(slices.Contains(p.getFirstRow().tokens, p.tokens[0]) && slices.Contains(p.getLastRow().tokens, p.tokens[len(p.tokens)-1]))
 	hasOneField := len(p.tokens.selectField(p.tokens[0].field)) == len(p.tokens)
 	hasWord := slices.ContainsFunc(p.tokens, func(t *token) bool {
-		return !t.isNumeric() && !t.hasCategory(categoryRoasterWord, categoryCompanyWord, categoryConnector, categoryUnit)
+		return t.hasCategory(categoryProductWord) || !(t.isNumeric() || t.hasCategory(
+			categoryRoasterWord, categoryCompanyWord, categoryConnector, categoryUnit, categoryGenericWord, categorySentenceWord, categoryMonth))
 	})
 	hasNumberAsName := p.tokens[0].isNumeric() && p.tokens[1:].isBusinessSuffix()
 	return spansItsRows && hasOneField && (hasWord || hasNumberAsName)

@@ -43,12 +43,5 @@ func rateProcess(process mention) float64 {
 // isAmongFlavors tells the tasting note "honey" from the process.
 func isAmongFlavors(process mention) bool {
 	return process.token.field == fieldFlavor || process.row.tokens.countCategory(categoryFlavor) > 1 ||
-		(len(process.row.tokens) == 1 && process.row.hasFlavorNeighbor())
-}
-
-// hasFlavorNeighbor reports whether the row continues a list of flavors that is set one to a line.
-func (r *row) hasFlavorNeighbor() bool {
-	return slices.ContainsFunc([]*row{r.above, r.below}, func(neighbor *row) bool {
-		return r.sharesBlockWith(neighbor) && neighbor.tokens.hasCategory(categoryFlavor)
-	})
+		(len(process.row.tokens) == 1 && process.row.kind == kindFlavors)
 }

@@ -6,8 +6,14 @@ import (
 	"slices"
 )
 
-// maxRankedCount bounds the candidates per name, because every pair of them is compared.
-const maxRankedCount = 24
+const (
+	// maxRankedCount bounds the candidates per name, because every pair of them is compared.
+	maxRankedCount = 24
+	// A candidate below minCandidateScore is not worth offering as an alternative.
+	minCandidateScore = -7
+	// overlapAgreement is the chance that a name is acceptable when an overlapping phrase is the ideal one.
+	overlapAgreement = 0.5
+)
 
 // candidate is a phrase in the role of the roaster or of the bean name.
 type candidate struct {
@@ -38,15 +44,15 @@ func rankNames(rows []*row, options Options) (roasters, beanNames []Field[string
 			}
 		}
 	}
-	return mergeSpellings(roasterCandidates, roasterOdds, totalOdds), mergeSpellings(beanCandidates, beanOdds, totalOdds)
+	return listReadings(roasterCandidates, roasterOdds, totalOdds), listReadings(beanCandidates, beanOdds, totalOdds)
 }
 
 func scoreCandidates(rows []*row) (roasters, beanNames []candidate) {
 	phrases := listPhrases(rows)
 	label := newNameContext(rows, phrases)
 	for _, p := range phrases {
-		roaster := candidate{p, formatName(slices.Concat(p.tokens, p.findBusinessSuffix())), p.tokens.getRoasterStem(), roasterBaseScore}
-		beanName := candidate{p, formatName(p.tokens), p.tokens.getBeanStem(), beanNameBaseScore}
+		roaster := candidate{p, formatRoasterName(p), p.tokens.getRoasterStem(), roasterBaseScore}
+		beanName := candidate{p, formatBeanName(p), p.tokens.getBeanStem(), beanNameBaseScore}
 		for _, s := range signals {
 			value := s.measure(p, label)
 			roaster.score += s.roasterWeight * value
@@ -58,6 +64,7 @@ func scoreCandidates(rows []*row) (roasters, beanNames []candidate) {
 }
 
 func selectTopCandidates(candidates []candidate) []candidate {
+	candidates = slices.DeleteFunc(candidates, func(c candidate) bool { return c.score < minCandidateScore })
 	slices.SortStableFunc(candidates, func(a, b candidate) int { return cmp.Compare(b.score, a.score) })
 	return candidates[:min(len(candidates), maxRankedCount)]
 }
@@ -66,18 +73,31 @@ func areInConflict(roaster, beanName candidate) bool {
 	return roaster.overlaps(beanName.phrase) || (roaster.stem != "" && roaster.stem == beanName.stem)
 }
 
-// mergeSpellings returns one reading per stem, with the summed probability of its candidates.
-// They are sorted by score, so the first spelling of a stem is its best.
-func mergeSpellings(candidates []candidate, odds []float64, totalOdds float64) []Field[string] {
+// listReadings returns the names of candidates, which are sorted by score, with their probabilities.
+// The best spelling of a stem collects the probability of the other spellings, and a share of that
+// of longer and shorter phrases on the same words.
+func listReadings(candidates []candidate, odds []float64, totalOdds float64) []Field[string] {
 	var readings []Field[string]
-	indexByStem := map[string]int{}
 	for index, c := range candidates {
-		if _, isListed := indexByStem[c.stem]; !isListed {
-			indexByStem[c.stem] = len(readings)
-			readings = append(readings, Field[string]{Value: c.name})
+		sum := odds[index]
+		if isBestSpelling := slices.IndexFunc(candidates, func(other candidate) bool { return other.stem == c.stem }) == index; isBestSpelling {
+			for otherIndex := index + 1; otherIndex < len(candidates); otherIndex++ {
+				sum += measureAgreement(c, candidates[otherIndex]) * odds[otherIndex]
+			}
 		}
-		readings[indexByStem[c.stem]].Confidence += odds[index] / totalOdds
+		readings = append(readings, Field[string]{c.name, min(sum/totalOdds, 1)})
 	}
 	slices.SortStableFunc(readings, func(a, b Field[string]) int { return cmp.Compare(b.Confidence, a.Confidence) })
 	return readings
+}
+
+func measureAgreement(a, b candidate) float64 {
+	switch {
+	case a.stem == b.stem:
+		return 1
+	case a.overlaps(b.phrase):
+		return overlapAgreement
+	default:
+		return 0
+	}
 }

@@ -40,11 +40,10 @@ func rateRoastDate(dateRow *row, rows []*row) float64 {
 	if !mentionsDateKey(dateRow) {
 		keyRow = findNearestRow(dateRow, rows, mentionsDateKey)
 	}
-	field := dateRow.tokens[0].field
 	switch {
-	case field == fieldRoastDate || field == fieldRoastLevel:
+	case len(dateRow.tokens.selectField(fieldRoastDate, fieldRoastLevel)) > 0:
 		return confidenceKeyed
-	case field == fieldExpiryDate:
+	case len(dateRow.tokens.selectField(fieldExpiryDate, fieldHarvestDate)) > 0:
 		return 0
 	case dateRow.isWithin(keyRow, maxDateKeyGap) && mentionsRoastKey(keyRow):
 		return confidencePrinted

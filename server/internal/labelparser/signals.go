@@ -10,8 +10,8 @@ type signal struct {
 
 // The score of a phrase without any signal. "No name is printed" scores 0.
 const (
-	roasterBaseScore  = -2.0
-	beanNameBaseScore = -1.5
+	roasterBaseScore  = -4.2
+	beanNameBaseScore = -1.4
 )
 
 // The weights of a name's similarity to one in the catalog.
@@ -22,51 +22,57 @@ const (
 
 var signals = []signal{
 	// Typography and position.
-	{measureSize, 3, 4},
-	{measureTopPosition, 1.5, 0},
-	{measureBottomPosition, 0.7, -0.7},
-	{measureIllegibility, -2, -3},
-	{measureTilt, 0, -1.5},
-	{measureIncompleteBlock, -2, -1.5},
-	{measureIncompleteRow, -1.5, -1},
-	{measureInnerPunctuation, -2, -1},
-	{measureSizeContrast, -3, -2.5},
-	{measureRowGap, -1, -1},
+	{measureSize, 3.5, 5.3},
+	{measureIsolation, 2.4, -0.2},
+	{measureTopPosition, 1.9, -0.2},
+	{measureBottomPosition, 1.2, -0.9},
+	{measureIllegibility, -2.7, -3.8},
+	{measureTilt, -0.1, -1.6},
+	{measureIncompleteBlock, -2.1, -2},
+	{measureIncompleteRow, -1.5, -1.9},
+	{measureInnerPunctuation, -2.1, -1.2},
+	{measureSizeContrast, -2.7, -2.2},
+	{measureDetailRow, -2, -1},
+	{measureSeparateNames, -1, -1.1},
+	{measureRowGap, -1, -0.1},
 
 	// The surrounding text.
-	{measureAdjacentRoasterWord, 5, -3},
-	{measureAdjacentCompanyWord, 3.5, -2},
-	{measureAdjacentTagline, 2, -0.5},
-	{measureAdjacentOrigin, -1, 1.5},
-	{measureNearbyDetails, -1, 1.5},
-	{measureWebAddressMatch, 4.5, -3},
-	{measureRepetition, 0.5, 0.5},
+	{measureAdjacentRoasterWord, 4.2, -3},
+	{measureAdjacentCompanyWord, 3.3, -2.3},
+	{measureAdjacentTagline, 1.5, -0.1},
+	{measureAdjacentOrigin, -0.9, 1.4},
+	{measureNearbyDetails, -1.5, 1.6},
+	{measureWebAddressMatch, 4.6, -3},
+	{measureRepetition, 0.6, 0.3},
 
 	// The kind of row.
-	{measureRowKind(kindWebAddress), 4, -6},
+	{measureRowKind(kindWebAddress), 4.3, -6},
 	{measureRowKind(kindSentence), -3, -3},
 	{measureRowKind(kindFlavors), -3, -3},
-	{measureField(fieldRoaster), 5, -3},
-	{measureField(fieldName, fieldFarm), -3, 1},
-	{measureField(fieldProducer), -3, -0.5},
+	{measureField(fieldRoaster), 5.1, -3},
+	{measureField(fieldName, fieldFarm), -3, 0.9},
+	{measureField(fieldProducer), -3, -0.6},
 	{measureDetailField, -3, -2.5},
 
 	// The words of the phrase.
-	{measureUnknownWord, 1, 1},
-	{measureCategory(categoryRoasterWord), 5, -5},
-	{measureCategory(categoryCompanyWord), 2, -2},
-	{measureCategory(categoryCountry), -4, 0.7},
-	{measureCategory(categoryRegion), -2.5, 0},
-	{measureCategory(categoryVariety), -3, 0.3},
-	{measureCategory(categoryProcess), -3, -0.7},
-	{measureCategory(categoryFarmWord), -1.5, 1.5},
-	{measureCategory(categoryProductWord), -2, 1.8},
-	{measureCategory(categorySentenceWord), -2, -2},
-	{measureCategory(categoryGenericWord, categoryRoastLevel), -2, -1},
-	{measureShare(categoryGenericWord, categoryRoastLevel, categoryKey, categoryMonth), -2, -2},
-	{measureShare(categoryFlavor), -1.5, -1.5},
+	{measureProperName, 0.3, 1.5},
+	{measureBrandStyle, 0.7, -0.6},
+	{measureByline, -1.5, -2.3},
+	{measureOnly(categoryCountry), -1, -1.4},
+	{measureCategory(categoryRoasterWord), 5.1, -5},
+	{measureCategory(categoryCompanyWord), 1.7, -1.9},
+	{measureCategory(categoryCountry), -4, 0.2},
+	{measureCategory(categoryRegion), -2.5, -0.6},
+	{measureCategory(categoryVariety), -3, 0.5},
+	{measureCategory(categoryProcess), -3, -0.2},
+	{measureCategory(categoryFarmWord), -1.5, 1.8},
+	{measureCategory(categoryProductWord), -2, 1.7},
+	{measureCategory(categorySentenceWord), -2, -1.5},
+	{measureCategory(categoryGenericWord, categoryRoastLevel), -1.9, -0.4},
+	{measureShare(categoryGenericWord, categoryRoastLevel, categoryKey, categoryMonth), -1.8, -1.5},
+	{measureShare(categoryFlavor), -1.7, -1.4},
 	{measureShare(categoryPlace), -2, -2},
-	{measureNumericShare, -3, -3},
-	{measureShortness, -1.5, -2.5},
-	{measureWordiness, -2, -1},
+	{measureNumericShare, -2.8, -3},
+	{measureShortness, -2, -2.9},
+	{measureWordiness, -2.1, -1.4},
 }

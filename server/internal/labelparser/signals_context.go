@@ -45,6 +45,15 @@ func (p phrase) findBusinessSuffix() tokenList {
 	return suffix
 }
 
+// findBusinessPrefix returns a word such as "Café" that stands above the phrase in the same type.
+func (p phrase) findBusinessPrefix() tokenList {
+	first := p.getFirstRow()
+	if first.sharesBlockWith(first.above) && len(first.above.tokens) == 1 && first.above.tokens.isBusinessSuffix() {
+		return first.above.tokens
+	}
+	return nil
+}
+
 // measureAdjacentRoasterWord is 1 for the name that a row such as "Specialty Coffee Roasters" describes.
 func measureAdjacentRoasterWord(p phrase, label *nameContext) float64 {
 	return toUnit(p.findBusinessSuffix().hasCategory(categoryRoasterWord) || slices.ContainsFunc(label.rows, func(other *row) bool {
@@ -69,7 +78,7 @@ func (p phrase) isDescribedBy(descriptor *row, label *nameContext) bool {
 	}
 	isUnderHeading := descriptor.isWithin(descriptor.above, maxAdjacentGap) && descriptor.above.kind == kindHeading &&
 		!isTagline(descriptor.above) && !descriptor.above.tokens.hasOnlyCategory(categoryGenericWord)
-	if descriptor.tokens[0].isUnknownWord() {
+	if descriptor.tokens[0].isUnknownWord() && len(descriptor.tokens) > 1 {
 		return isUnderHeading && descriptor.above == p.getLastRow() && descriptor.above.Box.Height > maxBlockHeightRatio*descriptor.Box.Height
 	}
 	if isUnderHeading {
@@ -92,9 +101,7 @@ func isTagline(r *row) bool {
 
 func measureAdjacentOrigin(p phrase, _ *nameContext) float64 {
 	hasOrigin := func(r *row) bool {
-		return r.kind == kindHeading && slices.ContainsFunc(r.tokens, func(t *token) bool {
-			return t.hasCategory(categoryCountry, categoryRegion) && !slices.Contains(p.tokens, t)
-		})
+		return r.kind == kindHeading && r.tokens.hasCategory(categoryCountry, categoryRegion)
 	}
 	return toUnit(p.hasAdjacentRow(hasOrigin) || slices.ContainsFunc(p.rows, hasOrigin))
 }

@@ -40,9 +40,24 @@ func (r *row) hasNameWord() bool {
 func measureSize(p phrase, label *nameContext) float64 {
 	height := 0.0
 	for _, current := range p.rows {
-		height = max(height, current.Box.Height)
+		height += current.Box.Height / float64(len(p.rows))
 	}
 	return clampUnit(1 + math.Log2(height/max(label.maxNameHeight, height))/2)
+}
+
+// measureIsolation grows with the distance to the nearest row that is not part of a logo.
+// A logo stands apart, whereas a bean name heads the other details.
+func measureIsolation(p phrase, label *nameContext) float64 {
+	isolation := 1.0
+	for _, current := range p.rows {
+		nearest := findNearestRow(current, label.rows, func(other *row) bool {
+			return !slices.Contains(p.rows, other) && !isTagline(other) && !other.tokens.hasCategory(categoryRoasterWord, categoryCompanyWord)
+		})
+		if nearest != nil {
+			isolation = min(isolation, measureDistance(current.Box, nearest.Box)/(maxNearbyGap*nearest.Box.Height))
+		}
+	}
+	return isolation
 }
 
 func measureTopPosition(p phrase, label *nameContext) float64 {
@@ -73,19 +88,45 @@ func measureTilt(p phrase, _ *nameContext) float64 {
 // measureIncompleteBlock is 1 when the name seems to continue in the row above or below.
 func measureIncompleteBlock(p phrase, _ *nameContext) float64 {
 	continuesIn := func(edge, neighbor *row) bool {
-		return edge.sharesBlockWith(neighbor) && neighbor.kind == kindHeading &&
-			!neighbor.tokens.hasCategory(categoryCountry, categoryProcess, categoryRoastLevel, categoryGenericWord, categoryRoasterWord, categoryCompanyWord)
+		return edge.sharesBlockWith(neighbor) && neighbor.kind == kindHeading && !isDetailRow(neighbor) &&
+			!neighbor.tokens.hasCategory(categoryRoasterWord, categoryCompanyWord) && !slices.ContainsFunc(neighbor.tokens, p.canOmit)
 	}
 	return toUnit(continuesIn(p.getFirstRow(), p.getFirstRow().above) || continuesIn(p.getLastRow(), p.getLastRow().below))
 }
 
-// measureIncompleteRow is 1 when the phrase leaves out more than the details in its rows.
+// measureIncompleteRow is 1 when the name seems to continue in its own rows.
 func measureIncompleteRow(p phrase, _ *nameContext) float64 {
 	return toUnit(slices.ContainsFunc(p.rows, func(current *row) bool {
 		return current.kind != kindWebAddress && slices.ContainsFunc(current.tokens, func(t *token) bool {
-			return !t.isKey && !isDetail(t) && t.field == p.tokens[0].field && !slices.Contains(p.tokens, t)
+			return !t.isKey && !p.canOmit(t) && t.field == p.tokens[0].field && !slices.Contains(p.tokens, t)
 		})
 	}))
+}
+
+// canOmit reports whether the phrase is a whole name without the adjacent token: "Karimu" needs no
+// "Washed", but "Blend" needs "Cold Brew".
+func (p phrase) canOmit(adjacent *token) bool {
+	return isFiller(adjacent) || adjacent.hasCategory(categoryCountry) || (isDetail(adjacent) && p.tokens.hasUnknownWord())
+}
+
+// measureDetailRow is 1 for a stack that joins a name with a row of origin, variety or process.
+func measureDetailRow(p phrase, _ *nameContext) float64 {
+	return toUnit(len(p.rows) > 1 && p.tokens.hasUnknownWord() && slices.ContainsFunc(p.rows, isDetailRow))
+}
+
+func isDetailRow(r *row) bool {
+	return !r.tokens.hasUnknownWord() && r.tokens.hasCategory(categoryCountry, categoryRegion, categoryVariety, categoryProcess)
+}
+
+// measureSeparateNames is 1 for a stack of rows that each have enough words to be a name of their own.
+func measureSeparateNames(p phrase, _ *nameContext) float64 {
+	nameCount := 0
+	for _, current := range p.rows {
+		if len(current.tokens) > 1 && !current.tokens[len(current.tokens)-1].hasCategory(categoryConnector) {
+			nameCount++
+		}
+	}
+	return toUnit(nameCount > 1 || len(p.rows) == maxPhraseRowCount)
 }
 
 func measureInnerPunctuation(p phrase, _ *nameContext) float64 {

@@ -1,6 +1,9 @@
 package labelparser
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
 func measureRowKind(kind rowKind) func(phrase, *nameContext) float64 {
 	return func(p phrase, _ *nameContext) float64 { return toUnit(p.getFirstRow().kind == kind) }
@@ -28,8 +31,29 @@ func measureShare(anyOf ...category) func(phrase, *nameContext) float64 {
 	}
 }
 
-func measureUnknownWord(p phrase, _ *nameContext) float64 {
-	return toUnit(p.tokens.hasUnknownWord())
+// measureOnly is 1 when every word of the phrase belongs to one of anyOf.
+func measureOnly(anyOf ...category) func(phrase, *nameContext) float64 {
+	return func(p phrase, _ *nameContext) float64 { return toUnit(p.tokens.hasOnlyCategory(anyOf...)) }
+}
+
+// measureByline is 1 for the name in "by NAME", which credits a grower or a parent company.
+func measureByline(p phrase, _ *nameContext) float64 {
+	tokens := p.getFirstRow().tokens
+	index := slices.Index(tokens, p.tokens[0])
+	return toUnit(index > 0 && tokens[index-1].hasCategory(categoryConnector))
+}
+
+// measureBrandStyle is 1 for what is typical of brands: a possessive, an ampersand or a lower-case logotype.
+func measureBrandStyle(p phrase, _ *nameContext) float64 {
+	phraseText := joinText(p.tokens)
+	lowerCaseText := strings.ToLower(phraseText)
+	isLogotype := phraseText == lowerCaseText && len(p.getFirstRow().tokens) <= 3
+	return toUnit(p.tokens.hasUnknownWord() && (isLogotype || strings.Contains(lowerCaseText, "'s") || strings.Contains(phraseText, "&")))
+}
+
+// measureProperName is 1 for a phrase with a region or with a word outside the vocabularies.
+func measureProperName(p phrase, _ *nameContext) float64 {
+	return toUnit(p.tokens.hasUnknownWord() || p.tokens.hasCategory(categoryRegion))
 }
 
 func measureNumericShare(p phrase, _ *nameContext) float64 {

@@ -16,9 +16,16 @@ const (
 	certainLineConfidence = 0.985
 	minCertainFuzzyLength = 8
 
+	// Below this OCR confidence a line probably has several misread characters.
+	legibleConfidence     = 0.9
+	minLogoWordSimilarity = 0.62
+
 	minJoinedTermLength = 4
 	maxJoinedWordLength = 40
 )
+
+// logoWords are set so small in logos that they are misread more than any other words.
+var logoWords = []string{"coffee", "roasters"}
 
 var wordPattern = regexp.MustCompile(`[\p{L}\p{N}]+(?:['’][\p{L}\p{N}]+)*|&`)
 
@@ -62,6 +69,8 @@ func splitWords(lineText string) tokenList {
 func matchLongestTerm(words tokenList, lineConfidence float64) (matched *token, wordCount int) {
 	for wordCount = min(len(words), maxTermWordCount); wordCount > 0; wordCount-- {
 		prefix := words[:wordCount]
+		// In "Acidity: Medium Roast: Light", the word before a colon is a key, not the end of a longer term.
+		precedesColon := wordCount < len(words) && strings.Contains(words[wordCount].separator, ":")
 		if !canFormTerm(prefix) {
 			continue
 		}
@@ -70,15 +79,17 @@ func matchLongestTerm(words tokenList, lineConfidence float64) (matched *token, 
 		if terms == nil && wordCount <= 2 && prefix.hasUnknownWord() {
 			terms = findMisreadTerms(prefix, lineConfidence)
 		}
-		if terms != nil {
-			return &token{text: joinText(prefix), folded: folded, separator: words[0].separator, terms: terms}, wordCount
+		matched = &token{text: joinText(prefix), folded: folded, separator: words[0].separator, terms: terms}
+		hidesKey := precedesColon && prefix[wordCount-1].hasCategory(categoryKey) && !matched.hasCategory(categoryKey)
+		if terms != nil && !hidesKey {
+			return matched, wordCount
 		}
 	}
 	return words[0], 1
 }
 
 func canFormTerm(words tokenList) bool {
-	hasListPunctuation := slices.ContainsFunc(words[1:], func(t *token) bool { return strings.ContainsAny(t.separator, ",:|·") })
+	hasListPunctuation := slices.ContainsFunc(words[1:], func(t *token) bool { return strings.ContainsAny(t.separator, ",:|·/") })
 	hasOuterSymbol := len(words) > 1 && (words[0].folded == "" || words[len(words)-1].folded == "")
 	return !hasListPunctuation && !hasOuterSymbol
 }
@@ -86,6 +97,11 @@ func canFormTerm(words tokenList) bool {
 // findMisreadTerms returns the terms that have as many words as words and differ by an OCR error.
 func findMisreadTerms(words tokenList, lineConfidence float64) []term {
 	folded := words.joinFolded()
+	for _, logoWord := range logoWords {
+		if len(words) == 1 && lineConfidence < legibleConfidence && computeSimilarity(folded, logoWord) >= minLogoWordSimilarity {
+			return findTerms(logoWord)
+		}
+	}
 	if len(folded) < minLengthForOneEdit || (lineConfidence >= certainLineConfidence && len(folded) < minCertainFuzzyLength) {
 		return nil
 	}
@@ -125,8 +141,9 @@ func splitJoinedWord(word *token) tokenList {
 }
 
 func isSeparable(part *token) bool {
-	return len(part.folded) > minJoinedTermLength &&
-		part.hasCategory(categoryRoasterWord, categoryCompanyWord, categoryCountry, categoryKey)
+	return len(part.folded) > minJoinedTermLength && slices.ContainsFunc(part.terms, func(t term) bool {
+		return !t.isAmbiguous && slices.Contains([]category{categoryRoasterWord, categoryCompanyWord, categoryCountry, categoryKey}, t.category)
+	})
 }
 
 func joinText(tokens tokenList) string {
