@@ -72,6 +72,12 @@ function buildEditValues(brew: BrewRecord): BrewFormValues {
   };
 }
 
+/** Returns the latest brew's bag unless it is finished, else the first open bag. */
+function getDefaultBagId(bags: readonly BagRecord[], brews: readonly BrewRecord[]): string | null {
+  const openBags = bags.filter(isBagOpen);
+  return (openBags.find(bag => bag.id === brews[0]?.bagId) ?? openBags[0])?.id ?? null;
+}
+
 /** `bags` and `brews` are ordered most recent first. */
 export function buildInitialValues(
   source: BrewFormSource,
@@ -80,7 +86,7 @@ export function buildInitialValues(
 ): BrewFormValues {
   switch (source.kind) {
     case 'new':
-      return applyDefaults({ ...EMPTY_VALUES, bagId: bags.find(isBagOpen)?.id ?? null }, brews);
+      return applyDefaults({ ...EMPTY_VALUES, bagId: getDefaultBagId(bags, brews) }, brews);
     case 'bag':
       return applyDefaults({ ...EMPTY_VALUES, bagId: source.bagId }, brews);
     case 'repeat':

@@ -24,6 +24,12 @@ test('an unused method gets a starting recipe', () => {
   });
 });
 
+test('the last temperature outlasts a Quick Log, which records none', () => {
+  const history = [buildBrew({ bagId: 'a' }), buildBrew({ bagId: 'a', tempC: 96 })];
+
+  expect(getDefaultRecipe(history, 'a', 'pour_over').tempC).toBe(96);
+});
+
 test('a bag gets its own last method', () => {
   expect(getDefaultMethod(brews, 'a')).toBe('pour_over');
 });

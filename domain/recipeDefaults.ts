@@ -32,9 +32,14 @@ export function getDefaultRecipe(
   bagId: string | null,
   method: BrewMethod,
 ): Recipe {
-  const { doseG, waterG, grind, tempC } =
-    brews.find(brew => brew.bagId === bagId && brew.method === method) ??
-    brews.find(brew => brew.method === method) ??
-    STARTING_RECIPES[method];
+  const methodBrews = brews.filter(brew => brew.method === method);
+  const pairBrews = methodBrews.filter(brew => brew.bagId === bagId);
+  const history = pairBrews.length > 0 ? pairBrews : methodBrews;
+  if (history[0] === undefined) {
+    return STARTING_RECIPES[method];
+  }
+  const { doseG, waterG, grind } = history[0];
+  // Quick Log records no temperature, so it comes from the last brew that has one.
+  const tempC = history.find(brew => brew.tempC !== null)?.tempC ?? null;
   return { doseG, waterG, grind, tempC };
 }

@@ -3,23 +3,35 @@ import { View } from 'react-native';
 import { isBagOpen } from '../../domain/bag';
 import type { BagSummary } from '../../domain/bagInventory';
 import { formatInteger } from '../../domain/numbers';
+import { splitQuantity } from '../../domain/recipeFormat';
 import { getRoastAgeDays } from '../../domain/roastAge';
+import { formatCount } from '../../domain/text';
 import { BottomSheet } from '../BottomSheet';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
-import { StatRow } from '../StatRow';
+import { StatRow, type Stat } from '../StatRow';
 import { TextButton } from '../TextButton';
 import { Typography } from '../Typography';
 import { RemainingAmountBar } from './RemainingAmountBar';
 import { WeightCorrectionForm } from './WeightCorrectionForm';
 
+function formatAge(ageDays: number | null): Pick<Stat, 'value' | 'unit'> {
+  return splitQuantity(ageDays === null ? '–' : formatCount(ageDays, 'day'));
+}
+
 interface BagUsageCardProps {
   summary: BagSummary;
+  bestRating: number | null;
   today: Date;
   onCorrectWeight: (remainingG: number) => void;
 }
 
-export function BagUsageCard({ summary, today, onCorrectWeight }: BagUsageCardProps): ReactElement {
+export function BagUsageCard({
+  summary,
+  bestRating,
+  today,
+  onCorrectWeight,
+}: BagUsageCardProps): ReactElement {
   const { bag, remaining, brewCount, totalDoseG } = summary;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -30,7 +42,9 @@ export function BagUsageCard({ summary, today, onCorrectWeight }: BagUsageCardPr
           stats={[
             { label: 'Brews', value: formatInteger(brewCount) },
             { label: 'Brewed', value: formatInteger(Math.round(totalDoseG)), unit: 'g' },
-            { label: 'Days old', value: String(getRoastAgeDays(bag.roastDate, today) ?? '–') },
+            isBagOpen(bag)
+              ? { label: 'Off roast', ...formatAge(getRoastAgeDays(bag.roastDate, today)) }
+              : { label: 'Best rating', value: String(bestRating ?? '–') },
           ]}
         />
         {isBagOpen(bag) && (

@@ -78,7 +78,12 @@ export function BagDetailScreen({ navigation, route }: ScreenProps<'BagDetail'>)
       </CoffeeHero>
       <View className="gap-3 px-gutter">
         <RejectionNotice recordId={bagId} onFix={editBag} />
-        <BagUsageCard summary={summary} today={today} onCorrectWeight={detail.correctWeight} />
+        <BagUsageCard
+          summary={summary}
+          bestRating={bestBrew?.rating ?? null}
+          today={today}
+          onCorrectWeight={detail.correctWeight}
+        />
         <BagDetails bag={bag} />
         {bestBrew && (
           <Card variant="muted" className="gap-2">

@@ -100,6 +100,19 @@ describe('defaults', () => {
     });
   });
 
+  test('a bag typed in during an edit becomes the bag of the edited brew', async () => {
+    const app = await renderForm({ brewId: gujiBrew.id });
+    await app.user.press(getButton(/Change coffee/));
+    await app.user.press(getButton('Type it in'));
+    await screen.findByLabelText('Roaster');
+    await fillField('Roaster', 'Small Hours');
+    await fillField('Bean name', 'Gatomboya AA');
+    await app.user.press(getButton('Save and log a brew'));
+
+    expect(await saveBrew(app)).toMatchObject({ id: gujiBrew.id });
+    expect(screen.getByRole('heading', { name: 'Gatomboya AA' })).toBeOnTheScreen();
+  });
+
   test('the best brew of the bag and method is shown', async () => {
     await renderForm();
 
@@ -154,7 +167,7 @@ describe('fields', () => {
 
     await user.press(getButton('Stop and use this time'));
 
-    expect(screen.getByLabelText('Time')).toHaveDisplayValue('28 s');
+    await waitFor(() => expect(screen.getByLabelText('Time')).toHaveDisplayValue('28 s'));
   });
 
   test('suggested and typed flavours are saved once each', async () => {

@@ -13,13 +13,23 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { isBagOpen } from '../../domain/bag';
+import type { BagSummary } from '../../domain/bagInventory';
 import { useBagSummaries } from '../../hooks/useBagSummaries';
 import { useQuickLog } from '../../hooks/useQuickLog';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 
+/** Keeps a card in place when logging it makes it the most recent. New bags come first. */
+function useInitialOrder(summaries: readonly BagSummary[]): BagSummary[] {
+  const [indexesByBagId] = useState(
+    () => new Map(summaries.map(({ bag }, index) => [bag.id, index])),
+  );
+  const getIndex = ({ bag }: BagSummary): number => indexesByBagId.get(bag.id) ?? -1;
+  return [...summaries].sort((left, right) => getIndex(left) - getIndex(right));
+}
+
 export function MyBagsScreen({ navigation }: ScreenProps<'MyBags'>): ReactElement {
-  const summaries = useBagSummaries();
+  const summaries = useInitialOrder(useBagSummaries());
   const { logBag } = useQuickLog();
   const today = useToday();
   const contentContainerStyle = useListContentStyle();

@@ -27,7 +27,6 @@ export function BrewTimeField({
   function applyElapsedTime(elapsedSec: number): void {
     timeField.onChange(formatDuration(elapsedSec));
     timerField.onChange(null);
-    setIsTimerVisible(false);
   }
 
   return (

@@ -5,6 +5,7 @@ import { getElapsedSec } from '../../../domain/timer';
 import { usePlatform } from '../../../platform/PlatformProvider';
 import { BottomSheet } from '../../BottomSheet';
 import { Button } from '../../Button';
+import { useDeferredAction } from '../../useDeferredAction';
 import { TimerDial } from './TimerDial';
 
 interface TimerSheetProps {
@@ -26,14 +27,25 @@ export function TimerSheet({
   onClose,
 }: TimerSheetProps): ReactElement {
   const { haptics } = usePlatform();
+  const { closeWithAction, runDeferredAction } = useDeferredAction(onClose);
 
   function startTimer(): void {
     haptics.playEffect('impact');
     onStartedAtChange(Date.now());
   }
 
+  function stopTimer(elapsedSec: number): void {
+    haptics.playEffect('impact');
+    closeWithAction(() => onStop(elapsedSec));
+  }
+
   return (
-    <BottomSheet visible={visible} title="Brew timer" onClose={onClose}>
+    <BottomSheet
+      visible={visible}
+      title="Brew timer"
+      onClose={onClose}
+      onHidden={runDeferredAction}
+    >
       <TimerDial startedAtMs={startedAtMs} bestTimeSec={bestTimeSec} />
       {startedAtMs === null ? (
         <Button label="Start" icon={Play} onPress={startTimer} />
@@ -42,7 +54,7 @@ export function TimerSheet({
           <Button label="Reset" variant="secondary" onPress={() => onStartedAtChange(null)} />
           <Button
             label="Stop and use this time"
-            onPress={() => onStop(getElapsedSec(startedAtMs, Date.now()))}
+            onPress={() => stopTimer(getElapsedSec(startedAtMs, Date.now()))}
             className="flex-1"
           />
         </View>
