@@ -44,7 +44,7 @@ export function AuthorRow({
           </View>
         </View>
       </Touchable>
-      <View>{badge}</View>
+      <View className="max-w-[40%]">{badge}</View>
     </View>
   );
 }

@@ -56,7 +56,7 @@ export function ReportedCommentCard({ comment, reports }: ReportedCommentCardPro
             label="Remove"
             size="medium"
             onPress={() => setIsConfirmationVisible(true)}
-            className="min-w-[40%] grow"
+            className="flex-1"
           />
         </View>
       </View>

@@ -35,7 +35,7 @@ export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): React
         <CharacterCounter text={text} maxLength={MAX_COMMENT_LENGTH} />
       )}
       <View className="flex-row items-end gap-2">
-        <View className="flex-1 rounded-hero border border-border bg-surface">
+        <View className="flex-1 rounded-hero border border-border bg-surface py-1.5">
           <BareTextInput
             ref={inputRef}
             aria-label="Comment"
@@ -44,7 +44,7 @@ export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): React
             onChangeText={handleChangeText}
             readOnly={isRunning}
             multiline
-            className="max-h-32 px-4 py-3"
+            className="max-h-32 px-4 py-1.5"
           />
         </View>
         <IconButton

@@ -110,7 +110,7 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
             onChangeText={text => updateDraft({ text })}
             autoFocus
             multiline
-            className="min-h-32"
+            className="min-h-20 leading-6"
           />
           <FieldError
             message={hasSubmitted || draft.text.trim() !== '' ? errors.text : undefined}
