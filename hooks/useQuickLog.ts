@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { v4 as uuidv4 } from 'uuid';
 import { useToast } from '../components/ToastContext';
 import { buildBagTemplate, buildQuickLogBrew, type QuickLogTemplate } from '../domain/quickLog';
+import type { ScreenProps } from '../navigation/types';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useAppStore } from '../store/hooks';
 import { selectDefaultVisibility } from '../store/logbook/selectors';
@@ -19,7 +20,7 @@ interface QuickLog {
 
 export function useQuickLog(): QuickLog {
   const store = useAppStore();
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'MainTabs'>['navigation']>();
   const { haptics } = usePlatform();
   const { showToast } = useToast();
   const lastLoggedAtMs = useRef(0);
@@ -41,7 +42,8 @@ export function useQuickLog(): QuickLog {
       message: visibility === 'public' ? 'Logged publicly' : 'Brew logged',
       durationMs: UNDO_TIMEOUT_MS,
       actions: [
-        { label: 'Edit', onPress: () => navigation.navigate('BrewForm', { brewId }) },
+        // `navigate` would reuse a brew form that was opened while the toast is showing.
+        { label: 'Edit', onPress: () => navigation.push('BrewForm', { brewId }) },
         { label: 'Undo', onPress: () => store.dispatch(brewDeleted(brewId)) },
       ],
     });

@@ -1,6 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Visibility } from '../../services/api/generated';
 import { Button } from '../Button';
 import { ConfirmationSheet } from '../ConfirmationSheet';
@@ -8,6 +8,9 @@ import { Icon } from '../Icon';
 import { TextButton } from '../TextButton';
 import { Typography } from '../Typography';
 import { VISIBILITY_ICONS } from './VisibilityIcon';
+
+// In a narrower window the icon would push the second button onto its own row.
+const MIN_WIDTH_WITH_ICON = 350;
 
 interface BrewDetailFooterProps {
   visibility: Visibility;
@@ -23,6 +26,7 @@ export function BrewDetailFooter({
   onShare,
 }: BrewDetailFooterProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const { width } = useWindowDimensions();
   return (
     <>
       <View className="mb-1 flex-row items-center justify-center gap-1.5">
@@ -41,7 +45,12 @@ export function BrewDetailFooter({
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button label="Brew again" variant="secondary" onPress={onRepeat} className="grow" />
-        <Button label="Share to feed" icon={Send} onPress={onShare} className="grow-[9]" />
+        <Button
+          label="Share to feed"
+          icon={width >= MIN_WIDTH_WITH_ICON ? Send : undefined}
+          onPress={onShare}
+          className="grow-[9]"
+        />
       </View>
       <ConfirmationSheet
         visible={isConfirming}

@@ -22,12 +22,13 @@ export function CoffeeTitle({ bag, onOpenCoffee }: CoffeeTitleProps): ReactEleme
     <View className="max-w-full gap-0.5">
       <Typography
         role="heading"
+        numberOfLines={4}
         variant={bag.beanName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
       >
         {bag.beanName}
       </Typography>
       <View className="flex-row items-center">
-        <Typography tone="textMuted" className="shrink">
+        <Typography tone="textMuted" numberOfLines={3} className="shrink">
           {joinDetails([bag.roasterName, bag.originCountry])}
         </Typography>
         {coffeeId !== null && <Icon icon={ChevronRight} size={16} tone="textMuted" />}

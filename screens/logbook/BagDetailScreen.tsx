@@ -26,6 +26,8 @@ import { useBagDetail } from '../../hooks/useBagDetail';
 import { useQuickLog } from '../../hooks/useQuickLog';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
+import { getCoffeeTint } from '../../theme/bagDesign';
+import { useIsDark } from '../../theme/useColors';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { RejectionNotice } from './RejectionNotice';
 
@@ -34,6 +36,7 @@ export function BagDetailScreen({ navigation, route }: ScreenProps<'BagDetail'>)
   const detail = useBagDetail(bagId);
   const { logBag } = useQuickLog();
   const today = useToday();
+  const isDark = useIsDark();
 
   if (detail === null) {
     return <MissingRecordScreen kind="bag" />;
@@ -66,7 +69,7 @@ export function BagDetailScreen({ navigation, route }: ScreenProps<'BagDetail'>)
 
   const listHeader = (
     <>
-      <CoffeeHero coffee={bag} navigationBar={navigationBar}>
+      <CoffeeHero coffee={bag}>
         <Typography variant="overline" tone="textMuted">
           {isBagOpen(bag) ? 'Open bag' : 'Finished bag'}
         </Typography>
@@ -122,9 +125,13 @@ export function BagDetailScreen({ navigation, route }: ScreenProps<'BagDetail'>)
     </View>
   );
 
-  // An empty hero removes the top inset, so that the list's own hero extends under the status bar.
   return (
-    <Screen hero={<View />} footer={footer} scrollable={false}>
+    <Screen
+      header={navigationBar}
+      headerColor={getCoffeeTint(bag, isDark)}
+      footer={footer}
+      scrollable={false}
+    >
       <FlashList
         data={otherBrews}
         keyExtractor={brew => brew.id}

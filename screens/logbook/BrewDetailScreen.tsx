@@ -31,6 +31,8 @@ import { useBrewActions } from '../../hooks/useBrewActions';
 import { useBrewDetail } from '../../hooks/useBrewDetail';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
+import { getCoffeeTint } from '../../theme/bagDesign';
+import { useIsDark } from '../../theme/useColors';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { RejectionNotice } from './RejectionNotice';
 
@@ -39,6 +41,7 @@ export function BrewDetailScreen({ navigation, route }: ScreenProps<'BrewDetail'
   const detail = useBrewDetail(brewId);
   const { rateBrew, makeBrewPrivate, deleteBrew } = useBrewActions();
   const today = useToday();
+  const isDark = useIsDark();
   const [visibleSheet, setVisibleSheet] = useState<'rate' | 'delete' | null>(null);
 
   if (detail === null) {
@@ -61,7 +64,7 @@ export function BrewDetailScreen({ navigation, route }: ScreenProps<'BrewDetail'
   );
 
   const hero = (
-    <CoffeeHero coffee={bag} navigationBar={navigationBar}>
+    <CoffeeHero coffee={bag}>
       <Typography variant="overline" tone="textMuted">
         {joinDetails([METHOD_LABELS[brew.method], formatDayAndTime(brew.brewedAt, today)])}
       </Typography>
@@ -94,7 +97,12 @@ export function BrewDetailScreen({ navigation, route }: ScreenProps<'BrewDetail'
   );
 
   return (
-    <Screen hero={hero} footer={footer}>
+    <Screen
+      header={navigationBar}
+      headerColor={getCoffeeTint(bag, isDark)}
+      hero={hero}
+      footer={footer}
+    >
       {isStillPublic(brew) && <Notice icon={Globe} title="Still public until you're online" />}
       <RejectionNotice recordId={brewId} onFix={editBrew} />
       <BrewStats brew={brew} />
@@ -107,7 +115,7 @@ export function BrewDetailScreen({ navigation, route }: ScreenProps<'BrewDetail'
               <BagThumbnail bag={bag} size={46} />
             </View>
           }
-          title={joinDetails([bag.beanName, bag.originRegion])}
+          title={bag.beanName}
           subtitle={formatRoastAge(bag.roastDate, new Date(brew.brewedAt)) ?? bag.roasterName}
           onPress={() => navigation.navigate('BagDetail', { bagId: bag.id }, { pop: true })}
         />
