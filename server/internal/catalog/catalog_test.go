@@ -51,7 +51,10 @@ func TestSyncRespondsIdenticallyForNewAndExistingCoffee(t *testing.T) {
 	server := apitest.NewServer(t)
 	request := api.SyncRequest{Bags: &[]api.BagWrite{apitest.BuildBag("Ridge Roasters", "Guji")}}
 
-	assert.Equal(t, server.CreateTestUser(t).Sync(t, request), server.CreateTestUser(t).Sync(t, request))
+	forNewCoffee := server.CreateTestUser(t).Sync(t, request)
+	forExistingCoffee := server.CreateTestUser(t).Sync(t, request)
+
+	assert.Equal(t, forNewCoffee, forExistingCoffee)
 }
 
 func TestConcurrentUsersShareTheSameNewCoffees(t *testing.T) {

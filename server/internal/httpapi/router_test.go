@@ -62,8 +62,9 @@ func TestMalformedRequestGetsClientErrorInTheCommonShape(t *testing.T) {
 			request.Header.Set("Authorization", "Bearer "+user.Token)
 			request.Header.Set("Content-Type", test.contentType)
 
-			response := apitest.Must(http.DefaultClient.Do(request))
+			response, err := http.DefaultClient.Do(request)
 
+			require.NoError(t, err)
 			var body api.ErrorBody
 			require.NoError(t, json.NewDecoder(response.Body).Decode(&body))
 			require.NoError(t, response.Body.Close())

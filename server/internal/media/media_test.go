@@ -30,9 +30,9 @@ func buildJPEGWithEXIF(t *testing.T) []byte {
 // buildJPEGWithHeaderSize returns a small file whose frame header declares another size.
 func buildJPEGWithHeaderSize(t *testing.T, width, height uint16) []byte {
 	data := apitest.BuildJPEG(t, 8, 8)
-	frameHeader := data[bytes.Index(data, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	_, frameHeader, _ := bytes.Cut(data, []byte{0xff, 0xc0})
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return data
 }
 
