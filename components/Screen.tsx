@@ -62,11 +62,7 @@ export function Screen({
 
   return (
     <View className="flex-1 bg-background">
-      <View
-        style={{ paddingTop: hero && !headerColor ? 0 : insets.top, backgroundColor: headerColor }}
-      >
-        {header}
-      </View>
+      <View style={{ paddingTop: insets.top, backgroundColor: headerColor }}>{header}</View>
       {scrollable ? (
         <>
           <KeyboardAwareScrollView

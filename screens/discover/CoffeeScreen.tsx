@@ -15,6 +15,8 @@ import { formatOrigin } from '../../domain/coffeeFormat';
 import { useCoffeeDetail } from '../../hooks/useDiscovery';
 import { useReadablePostIds } from '../../hooks/useReadablePostIds';
 import type { ScreenProps } from '../../navigation/types';
+import { getCoffeeTint } from '../../theme/bagDesign';
+import { useIsDark } from '../../theme/useColors';
 import { PostListItem } from '../feed/PostListItem';
 import { QueryFallbackScreen } from '../QueryFallbackScreen';
 import { StaleDataNotice } from '../StaleDataNotice';
@@ -31,6 +33,7 @@ const skeleton = (
 );
 
 export function CoffeeScreen({ navigation, route }: ScreenProps<'Coffee'>): ReactElement {
+  const isDark = useIsDark();
   const { coffeeId } = route.params;
   const query = useCoffeeDetail(coffeeId);
   const coffee = query.data;
@@ -41,7 +44,7 @@ export function CoffeeScreen({ navigation, route }: ScreenProps<'Coffee'>): Reac
 
   const origin = formatOrigin(coffee);
   const hero = (
-    <CoffeeHero coffee={coffee} navigationBar={<NavigationBar onBack={navigation.goBack} />}>
+    <CoffeeHero coffee={coffee}>
       <Touchable
         role="link"
         onPress={() => navigation.navigate('Roaster', { roasterId: coffee.roasterId })}
@@ -68,7 +71,12 @@ export function CoffeeScreen({ navigation, route }: ScreenProps<'Coffee'>): Reac
   );
 
   return (
-    <Screen hero={hero} footer={logButton}>
+    <Screen
+      header={<NavigationBar onBack={navigation.goBack} />}
+      headerColor={getCoffeeTint(coffee, isDark)}
+      hero={hero}
+      footer={logButton}
+    >
       <StaleDataNotice />
       <RatingSummary coffee={coffee} />
       <OwnBestBrew coffee={coffee} />
