@@ -1,4 +1,4 @@
-import { differenceInHours, differenceInMinutes, format, isSameYear } from 'date-fns';
+import { differenceInHours, differenceInMinutes, differenceInYears, format } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
 import { formatDate } from './dates';
 
@@ -22,5 +22,5 @@ export function formatRelativeTime(timestamp: string, now: Date): string {
   if (ageDays < daysInWeek) {
     return `${ageDays} d`;
   }
-  return isSameYear(date, now) ? format(date, 'd MMM') : formatDate(timestamp);
+  return differenceInYears(now, date) < 1 ? format(date, 'd MMM') : formatDate(timestamp);
 }

@@ -107,7 +107,7 @@ test('Acceptance check 12: Delete a brew', async ({ openApp }) => {
   await getButton(authorPage, 'Delete brew').click();
 
   await expect(getPostCard(viewerPage, post.text)).toBeHidden();
-  await restartApp(authorPage);
+  await authorPage.reload();
   await expect(authorPage.getByText('No brews yet')).toBeVisible();
   await openFeed(authorPage);
   await expect(getPostCard(authorPage, post.text)).toBeHidden();
