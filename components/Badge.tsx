@@ -6,7 +6,7 @@ import type { ColorName } from '../theme/colors';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
-export type BadgeVariant = 'neutral' | 'accent' | 'success' | 'warning' | 'surface';
+type BadgeVariant = 'neutral' | 'accent' | 'success' | 'warning' | 'surface';
 
 const variants: Record<BadgeVariant, { className: string; tone: ColorName }> = {
   neutral: { className: 'bg-surface-muted', tone: 'text' },
