@@ -21,12 +21,13 @@ function compareTables<Row extends { id: string }>(
   if (previous === next) {
     return { written: [], removed: [], outdated: [] };
   }
-  const outdated = Object.values(previous.entities).filter(row => next.entities[row.id] !== row);
-  return {
-    written: Object.values(next.entities).filter(row => previous.entities[row.id] !== row),
-    removed: outdated.filter(row => !(row.id in next.entities)),
-    outdated,
-  };
+  const writtenIds = next.ids.filter(id => previous.entities[id] !== next.entities[id]);
+  const written = writtenIds.flatMap(id => next.entities[id] ?? []);
+  const replaced = writtenIds.flatMap(id => previous.entities[id] ?? []);
+  const removed = previous.ids
+    .filter(id => !(id in next.entities))
+    .flatMap(id => previous.entities[id] ?? []);
+  return { written, removed, outdated: [...replaced, ...removed] };
 }
 
 function listPhotoFileNames(records: LogbookRecord[]): string[] {
