@@ -57,7 +57,7 @@ export function listDistinctCoffees(bags: readonly BagRecord[]): BagRecord[] {
   return deduplicateBy(bags, getCoffeeKey);
 }
 
-export function isFilterActive({ query, coffee, method }: BrewFilter): boolean {
+function isFilterActive({ query, coffee, method }: BrewFilter): boolean {
   return query.trim() !== '' || coffee !== null || method !== null;
 }
 

@@ -173,7 +173,7 @@ describe('fields', () => {
   test('suggested and typed flavours are saved once each', async () => {
     const app = await renderForm();
     await app.user.press(screen.getByRole('checkbox', { name: 'Berry' }));
-    await app.user.press(getButton('Add a flavour'));
+    await app.user.press(getButton('More flavours'));
     await fillField('Your own flavours', 'Fig, berry');
     await app.user.press(getButton('Done'));
 

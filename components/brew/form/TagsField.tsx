@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -68,12 +67,7 @@ export function TagsField({ control, suggestedTags }: TagsFieldProps): ReactElem
     <View className="gap-1.5">
       <ChipGroup>
         {renderChips(INLINE_SUGGESTION_COUNT)}
-        <Chip
-          label="Add"
-          aria-label="Add a flavour"
-          icon={Plus}
-          onPress={() => setIsSheetVisible(true)}
-        />
+        <Chip label="More" aria-label="More flavours" onPress={() => setIsSheetVisible(true)} />
       </ChipGroup>
       {!isSheetVisible && <FieldError message={error} />}
       <BottomSheet
