@@ -13,6 +13,7 @@ import {
   readNumberInRange,
   readOption,
   readShortText,
+  readText,
   readTimestamp,
 } from './values';
 
@@ -23,7 +24,8 @@ export function convertBag(source: SourceBag): Converted<BagFields> {
   const reader = new FieldReader('omitted');
 
   function readName(label: string, value: unknown, placeholder: string): string {
-    const name = reader.readLimitedText(label, value, MAX_NAME_LENGTH);
+    const singleLine = readText(value).replace(/[\t\r\n]+/g, ' ');
+    const name = reader.readLimitedText(label, singleLine, MAX_NAME_LENGTH);
     if (name === null) {
       reader.addAdjustment('filledIn', `${label} set to "${placeholder}"`);
     }

@@ -1,4 +1,4 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid, parse, parseISO } from 'date-fns';
 import { v5 as deriveUuid } from 'uuid';
 import { toCalendarDate } from '../dates';
 import { isJsonObject, type JsonObject } from '../json';
@@ -10,6 +10,7 @@ import { countCodePoints } from '../text';
 /** Inside the years that the server accepts, in every time zone. */
 const YEAR_RANGE: NumberRange = { min: 1901, max: 9998 };
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}/;
+const OTHER_DATE_FORMATS = ['d/M/y', 'M/d/y', 'd.M.y', 'y/M/d', 'd MMMM y', 'MMMM d, y'];
 
 export function readObject(value: unknown): JsonObject {
   return isJsonObject(value) ? value : {};
@@ -62,21 +63,31 @@ export function readOption<Option extends string>(
   return options.find(option => option === text) ?? null;
 }
 
+function isSupportedDate(date: Date): boolean {
+  return isValid(date) && isInRange(date.getFullYear(), YEAR_RANGE);
+}
+
 /** Reads an ISO 8601 date or instant, and returns it in the `toISOString` format. */
 export function readTimestamp(value: unknown): string | null {
   const text = readText(value);
   const date = parseISO(text);
-  const isReadable = CALENDAR_DATE_PATTERN.test(text) && isValid(date);
-  return isReadable && isInRange(date.getFullYear(), YEAR_RANGE) ? date.toISOString() : null;
+  return CALENDAR_DATE_PATTERN.test(text) && isSupportedDate(date) ? date.toISOString() : null;
+}
+
+/** Returns null for text such as `01/02/2024`, which has two readings. */
+function parseOtherDateFormat(text: string): string | null {
+  const dates = OTHER_DATE_FORMATS.map(format => parse(text, format, 0)).filter(isSupportedDate);
+  const [reading = null, ...otherReadings] = new Set(dates.map(toCalendarDate));
+  return otherReadings.length === 0 ? reading : null;
 }
 
 /** A UTC instant stands for a day in the device's time zone. Any other form spells out its day. */
 export function readCalendarDate(value: unknown): string | null {
-  const timestamp = readTimestamp(value);
-  if (timestamp === null) {
-    return null;
-  }
   const text = readText(value);
+  const timestamp = readTimestamp(text);
+  if (timestamp === null) {
+    return parseOtherDateFormat(text);
+  }
   return text.endsWith('Z')
     ? toCalendarDate(new Date(timestamp))
     : text.slice(0, 'YYYY-MM-DD'.length);

@@ -111,6 +111,21 @@ describe('local changes', () => {
     expect(reduce(state, bagDeleted(BAG.id))).toBe(state);
   });
 
+  test('correcting a rejected bag also queues its rejected brews', () => {
+    const rejected = {
+      syncState: 'local' as const,
+      rejection: { code: 'validation_failed' as const, fields: [] },
+    };
+    const initialState = buildRecordsState({
+      bags: [buildBag(rejected)],
+      brews: [{ ...BREW, ...rejected }],
+    });
+
+    const state = reduce(initialState, bagUpdated({ id: BAG.id, changes: { weightG: 250 } }));
+
+    expect(getBrew(state).rejection).toBeNull();
+  });
+
   test('a brew moves in the list when its date changes', () => {
     const newerBrew = buildBrewFields({ brewedAt: '2026-04-01T08:00:00.000Z' });
     const initialState = reduce(buildState(), brewAdded(newerBrew));

@@ -1,5 +1,5 @@
 import { createReducer, current, isAnyOf } from '@reduxjs/toolkit';
-import { getRejection, isPending, type LogbookRecord } from '../../domain/records';
+import { getRejection, isPending, type BagRecord, type LogbookRecord } from '../../domain/records';
 import { generatedApi } from '../../services/api/generated';
 import { sessionStarted } from '../session/slice';
 import {
@@ -45,6 +45,15 @@ function findDrafts(
     .flatMap(({ id }) => state.bags.entities[id] ?? state.brews.entities[id] ?? []);
 }
 
+/** The server also rejects the brews that it receives together with a rejected new bag. */
+function clearBrewRejections(state: RecordsState, bag: BagRecord): void {
+  if (bag.rejection !== null) {
+    findDrafts(state, record => 'bagId' in record && record.bagId === bag.id).forEach(
+      clearRejections,
+    );
+  }
+}
+
 function keepPendingRecords(state: RecordsState): RecordsState {
   const brews = Object.values(state.brews.entities).filter(isPending);
   const usedBagIds = new Set(brews.map(brew => brew.bagId));
@@ -71,6 +80,7 @@ export const recordsReducer = createReducer(buildRecordsState(), builder => {
       const bag = current(state).bags.entities[id];
       if (bag !== undefined) {
         bagAdapter.setOne(state.bags, editRecord(bag, changes, meta.timeMs));
+        clearBrewRejections(state, bag);
       }
     })
     .addCase(bagDeleted, (state, { payload: id }) => {

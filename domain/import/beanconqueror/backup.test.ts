@@ -93,6 +93,12 @@ describe('brews', () => {
     expect(formatRatio({ doseG, waterG })).toBe('1:2.0');
   });
 
+  test('a date in milliseconds is recognized', () => {
+    const brew = importBrew({ config: buildConfig('brew-1', 1_706_774_400_000) });
+
+    expect(brew.brewedAt).toBe('2024-02-01T08:00:00.000Z');
+  });
+
   test('an old espresso record has its yield in brew_quantity', () => {
     expect(importBrew({ brew_quantity: 40, brew_beverage_quantity: 0 }, ESPRESSO).waterG).toBe(40);
   });
@@ -234,8 +240,20 @@ describe('beans', () => {
     new Date(2024, 0, 8, 23, 59).toISOString(),
     '2024-01-08T00:30:00+13:00',
     '2024-01-08',
+    '2024/01/08',
+    '08.01.2024',
+    '8 Jan 2024',
+    'January 8, 2024',
   ])('the roast date %s is 8 January', roastingDate => {
     expect(importBean({ roastingDate }).roastDate).toBe('2024-01-08');
+  });
+
+  test.each(['14/03/2024', '03/14/2024'])('the roast date %s has one reading', roastingDate => {
+    expect(importBean({ roastingDate }).roastDate).toBe('2024-03-14');
+  });
+
+  test('a line break in a name becomes a space', () => {
+    expect(importBean({ name: 'La Peña\r\nLot 7' }).beanName).toBe('La Peña Lot 7');
   });
 
   test('an ambiguous roast date is left out, with a warning', () => {

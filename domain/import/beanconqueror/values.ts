@@ -2,8 +2,9 @@ import type { JsonObject } from '../../json';
 import type { NumberRange } from '../../limits';
 import { readNumber, readNumberInRange, readObject, readText } from '../values';
 
-/** Ends in the year 5138, which excludes timestamps in milliseconds. */
+// 1e11 is the year 5138 in seconds and 1973 in milliseconds, so the unit is never ambiguous.
 const UNIX_TIME_RANGE_SEC: NumberRange = { min: 1, max: 1e11 };
+const UNIX_TIME_RANGE_MS: NumberRange = { min: 1e11, max: 1e14 };
 
 /** Beanconqueror stores 0 or the empty string for a value that was not entered. */
 export function readEnteredValue(value: unknown): unknown {
@@ -11,7 +12,9 @@ export function readEnteredValue(value: unknown): unknown {
 }
 
 export function readTimeSec(record: JsonObject): number | null {
-  return readNumberInRange(readObject(record.config).unix_timestamp, UNIX_TIME_RANGE_SEC);
+  const value = readObject(record.config).unix_timestamp;
+  const timeMs = readNumberInRange(value, UNIX_TIME_RANGE_MS);
+  return timeMs === null ? readNumberInRange(value, UNIX_TIME_RANGE_SEC) : timeMs / 1000;
 }
 
 export function toTimestamp(timeSec: number): string {
