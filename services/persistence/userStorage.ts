@@ -7,9 +7,7 @@ import type { PlatformServices } from '../../platform/platformServices';
  */
 export const STORAGE_FORMAT_VERSION = 1;
 
-const STORAGE_AREAS = ['records', 'drafts', 'cache'] as const;
-
-type StorageArea = (typeof STORAGE_AREAS)[number];
+type StorageArea = 'records' | 'drafts' | 'cache';
 
 /** Sign-out clears `cache`, keeps `drafts`, and keeps the pending part of `records`. */
 export function openUserStorage(
@@ -18,10 +16,4 @@ export function openUserStorage(
   area: StorageArea,
 ): KeyValueStorage {
   return platform.openStorage(`v${STORAGE_FORMAT_VERSION}.${userId}.${area}`);
-}
-
-export function clearUserStorage(platform: PlatformServices, userId: string): void {
-  for (const area of STORAGE_AREAS) {
-    openUserStorage(platform, userId, area).clearAll();
-  }
 }

@@ -7,6 +7,7 @@ import { waitForState } from '../../dev/testing/waitForState';
 import { tokenRejected } from '../../services/api/apiContext';
 import { generatedApi } from '../../services/api/generated';
 import { openUserStorage } from '../../services/persistence/userStorage';
+import { shareExport } from '../export/thunks';
 import { brewAdded } from '../records/actions';
 import { selectBags, selectBrews } from '../records/selectors';
 import { syncRequested } from '../sync/slice';
@@ -31,7 +32,7 @@ function listStoredKeys({ platform }: TestDevice, area: 'records' | 'drafts' | '
   return openUserStorage(platform, USER.id, area).listKeys();
 }
 
-/** An offline device with a synced brew, a pending brew with a photo, a draft and a cached value. */
+/** An offline device with a synced brew, a cached value, and a pending brew and draft with photos. */
 async function startDeviceWithData() {
   const device = await startSyncedStore({ brews: [buildBrew({ notes: 'Synced' })] });
   const { store, platform } = device;
@@ -41,7 +42,8 @@ async function startDeviceWithData() {
     mediaKey: null,
   };
   store.dispatch(brewAdded(buildBrewFields({ notes: 'Pending', localPhoto })));
-  openUserStorage(platform, USER.id, 'drafts').setString('draft', '{}');
+  const draft = { photo: { fileName: await platform.files.persistPhoto('file:///draft.jpg') } };
+  openUserStorage(platform, USER.id, 'drafts').setString('draft', JSON.stringify(draft));
   openUserStorage(platform, USER.id, 'cache').setString('cached', '{}');
   return device;
 }
@@ -159,7 +161,7 @@ describe('a 401', () => {
     expect(listStoredKeys(device, 'records')).toEqual(recordKeys);
     expect(listStoredKeys(device, 'drafts')).toContain('draft');
     expect(listStoredKeys(device, 'cache')).toContain('cached');
-    expect(device.platform.files.photoFileNames.size).toBe(1);
+    expect(device.platform.files.photoFileNames.size).toBe(2);
   });
 
   test("for an earlier session's token is ignored", async () => {
@@ -189,7 +191,7 @@ describe('sign-out', () => {
     await signIn(device);
     expect(selectBrews(device.store.getState())).toMatchObject([{ notes: 'Pending' }]);
     expect(selectBags(device.store.getState())).toHaveLength(1);
-    expect(device.platform.files.photoFileNames.size).toBe(1);
+    expect(device.platform.files.photoFileNames.size).toBe(2);
   });
 
   test('is followed by a full restore at the next sign-in', async () => {
@@ -201,6 +203,16 @@ describe('sign-out', () => {
     await device.store.dispatch(syncNow());
 
     expect(selectBrews(device.store.getState())).toHaveLength(2);
+  });
+
+  test('deletes an exported file', async () => {
+    const { store, api, platform } = await startSyncedStore();
+    api.setResponse('GET /export', {});
+    await store.dispatch(shareExport());
+
+    await store.dispatch(signOut());
+
+    expect(platform.files.contentByUri.size).toBe(0);
   });
 
   test('clears the caches and keeps the drafts', async () => {

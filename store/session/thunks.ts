@@ -7,7 +7,8 @@ import {
   saveSession,
   type StoredSession,
 } from '../../services/persistence/sessionStorage';
-import { clearUserStorage, openUserStorage } from '../../services/persistence/userStorage';
+import { clearUserCaches, clearUserStorage } from '../../services/persistence/userCleanup';
+import { openUserStorage } from '../../services/persistence/userStorage';
 import { allRecordsDiscarded, syncedRecordsDiscarded } from '../records/actions';
 import type { AppThunk } from '../types';
 import { selectRequiredUserId } from './selectors';
@@ -85,8 +86,7 @@ export function signOut(): AppThunk<Promise<void>> {
     await dispatch(revokeSession());
     dispatch(syncedRecordsDiscarded());
     await dispatch(endSession({ isExpired: false }));
-    openUserStorage(platform, userId, 'cache').clearAll();
-    await platform.imageCache.clear().catch(platform.crashReporter.reportError);
+    await clearUserCaches(platform, userId).catch(platform.crashReporter.reportError);
   };
 }
 
@@ -105,9 +105,9 @@ export function deleteAccount(): AppThunk<Promise<void>> {
       }
       throw error;
     }
+    // Discarding the records also deletes their photos.
     dispatch(allRecordsDiscarded());
     await dispatch(endSession({ isExpired: false }));
-    clearUserStorage(platform, userId);
-    await platform.imageCache.clear().catch(platform.crashReporter.reportError);
+    await clearUserStorage(platform, userId).catch(platform.crashReporter.reportError);
   };
 }

@@ -2,6 +2,7 @@ import { UNAUTHENTICATED, type Failure } from '../../dev/api/inMemoryApi';
 import { buildBag, buildBagFields, buildBrew, buildBrewFields } from '../../dev/testing/builders';
 import { createTestPlatform } from '../../dev/testing/createTestPlatform';
 import { createTestStore } from '../../dev/testing/createTestStore';
+import { buildPost, buildPublicBrew } from '../../dev/testing/postBuilders';
 import {
   listPushedBrewIds,
   listSyncRequests,
@@ -10,6 +11,7 @@ import {
   waitUntilSynced,
 } from '../../dev/testing/syncTesting';
 import { waitForState } from '../../dev/testing/waitForState';
+import { generatedApi } from '../../services/api/generated';
 import {
   bagAdded,
   bagDeleted,
@@ -24,6 +26,7 @@ import {
 import { selectBrewById, selectBrews } from '../records/selectors';
 import { selectSessionStatus } from '../session/selectors';
 import { startSession } from '../session/thunks';
+import { getBackoffMs } from './retryLoop';
 import {
   selectIsRestored,
   selectPendingCount,
@@ -125,6 +128,23 @@ describe('pushing', () => {
   });
 });
 
+test('a shared brew is public on the device even if the next pull fails', async () => {
+  const brew = buildBrew();
+  const { store, api } = await startSyncedStore({ brews: [brew] });
+  const post = buildPost({ type: 'experience', brew: buildPublicBrew({ id: brew.id }) });
+  api.setResponse('POST /posts', post);
+  api.failRequests(SYNC_ROUTE);
+
+  await store.dispatch(
+    generatedApi.endpoints.createPost.initiate({ newPost: { ...post, brewId: brew.id } }),
+  );
+
+  expect(selectBrewById(store.getState(), brew.id)).toMatchObject({
+    visibility: 'public',
+    updatedAt: brew.updatedAt,
+  });
+});
+
 describe('Quick Log', () => {
   test('the brew is uploaded when the Undo period ends, and not by an earlier sync', async () => {
     const { store, api } = await startSyncedStore({ bags: [buildBag()] });
@@ -190,6 +210,20 @@ describe('retrying', () => {
 
     expect(store.getState().sync.error).toBeNull();
   });
+
+  test.each([
+    [1, 2_000],
+    [4, 16_000],
+    [50, 300_000],
+  ])(
+    'the backoff after %d failures is between half of %d ms and all of it',
+    (failureCount, limitMs) => {
+      const backoffMs = getBackoffMs(failureCount);
+
+      expect(backoffMs).toBeGreaterThanOrEqual(limitMs / 2);
+      expect(backoffMs).toBeLessThanOrEqual(limitMs);
+    },
+  );
 
   test('a rate-limited attempt is not repeated before Retry-After', async () => {
     const { api } = await startWithFailedPush({

@@ -1,0 +1,47 @@
+import { isJsonObject } from '../../domain/json';
+import type { PlatformServices } from '../../platform/platformServices';
+import { readJson } from './json';
+import { openUserStorage } from './userStorage';
+
+const TEMPORARY_FILE_KEY_PREFIX = 'temporaryFile/';
+
+/** Makes `clearUserCaches` delete the file at `uri`. */
+export function trackTemporaryFile(platform: PlatformServices, userId: string, uri: string): void {
+  openUserStorage(platform, userId, 'cache').setString(TEMPORARY_FILE_KEY_PREFIX + uri, uri);
+}
+
+/** Removes the user's cached values, temporary files and downloaded images. */
+export async function clearUserCaches(platform: PlatformServices, userId: string): Promise<void> {
+  const cache = openUserStorage(platform, userId, 'cache');
+  const fileUris = cache
+    .listKeys()
+    .filter(key => key.startsWith(TEMPORARY_FILE_KEY_PREFIX))
+    .flatMap(key => cache.getString(key) ?? []);
+  cache.clearAll();
+  await Promise.all([
+    platform.imageCache.clear(),
+    ...fileUris.map(uri => platform.files.deleteTemporaryFile(uri)),
+  ]);
+}
+
+/** A draft refers to a persisted photo through a `fileName` property, at any depth. */
+function findPhotoFileNames(value: unknown): string[] {
+  if (!isJsonObject(value)) {
+    return [];
+  }
+  return typeof value.fileName === 'string'
+    ? [value.fileName]
+    : Object.values(value).flatMap(findPhotoFileNames);
+}
+
+/** Removes the user's records, caches, and drafts with their photos. */
+export async function clearUserStorage(platform: PlatformServices, userId: string): Promise<void> {
+  const drafts = openUserStorage(platform, userId, 'drafts');
+  const fileNames = drafts.listKeys().flatMap(key => findPhotoFileNames(readJson(drafts, key)));
+  drafts.clearAll();
+  openUserStorage(platform, userId, 'records').clearAll();
+  await Promise.all([
+    clearUserCaches(platform, userId),
+    ...fileNames.map(fileName => platform.files.deletePhoto(fileName)),
+  ]);
+}
