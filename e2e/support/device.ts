@@ -53,6 +53,8 @@ export function goOnline(page: Page): Promise<void> {
 
 /** Reloads the app with its storage kept. Like an installed app, it also starts while offline. */
 export async function restartApp(page: Page): Promise<void> {
+  // Chromium treats a fulfilled document as a public site, which needs this to call localhost.
+  await page.context().grantPermissions(['local-network-access'], { origin: METRO_URL });
   await page.route(`${METRO_URL}/**`, async route =>
     route.fulfill({ response: await route.fetch() }),
   );
