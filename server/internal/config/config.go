@@ -4,6 +4,7 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net/mail"
 	"net/netip"
 
 	"github.com/caarlos0/env/v11"
@@ -35,9 +36,10 @@ type Config struct {
 	BcryptCost               int    `env:"BCRYPT_COST" envDefault:"12"`
 	AuthRequestsPerIPPerHour int    `env:"AUTH_REQUESTS_PER_IP_PER_HOUR" envDefault:"100"`
 
-	SMTPURL      string `env:"SMTP_URL,notEmpty"`
-	MailFrom     string `env:"MAIL_FROM,notEmpty"`
-	ContactEmail string `env:"CONTACT_EMAIL,notEmpty"`
+	SMTPURL  string `env:"SMTP_URL,notEmpty"`
+	MailFrom string `env:"MAIL_FROM,notEmpty"`
+	// ContactEmail defaults to the address of MailFrom.
+	ContactEmail string `env:"CONTACT_EMAIL"`
 
 	MediaDir               string `env:"MEDIA_DIR,notEmpty"`
 	OCRModelDir            string `env:"OCR_MODEL_DIR,notEmpty"`
@@ -46,7 +48,16 @@ type Config struct {
 
 // Load parses environment, given in the format of os.Environ. Its error names every missing variable.
 func Load(environment []string) (Config, error) {
-	return parseSettings[Config](environment)
+	cfg, err := parseSettings[Config](environment)
+	if err != nil || cfg.ContactEmail != "" {
+		return cfg, err
+	}
+	sender, err := mail.ParseAddress(cfg.MailFrom)
+	if err != nil {
+		return Config{}, fmt.Errorf("derive CONTACT_EMAIL from MAIL_FROM: %w", err)
+	}
+	cfg.ContactEmail = sender.Address
+	return cfg, nil
 }
 
 // LoadDatabase parses only the database settings from environment.

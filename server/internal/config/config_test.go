@@ -17,8 +17,7 @@ var requiredVariables = []string{
 	"REDIS_URL=redis://localhost",
 	"JWT_SECRET=" + strings.Repeat("s", 32),
 	"SMTP_URL=smtp://localhost:587",
-	"MAIL_FROM=hello@peaberry.test",
-	"CONTACT_EMAIL=contact@peaberry.test",
+	"MAIL_FROM=Peaberry <hello@peaberry.test>",
 	"MEDIA_DIR=media",
 	"OCR_MODEL_DIR=models",
 	"ONNXRUNTIME_LIBRARY_PATH=libonnxruntime.so",
@@ -30,6 +29,13 @@ func TestLoadTrustsNoOriginOrProxyByDefault(t *testing.T) {
 	require.NoError(t, err)
 	assert.Empty(t, cfg.CORSAllowedOrigins)
 	assert.Empty(t, cfg.TrustedProxies)
+}
+
+func TestContactEmailDefaultsToSenderAddress(t *testing.T) {
+	cfg, err := config.Load(requiredVariables)
+
+	require.NoError(t, err)
+	assert.Equal(t, "hello@peaberry.test", cfg.ContactEmail)
 }
 
 func TestLoadParsesTrustedProxies(t *testing.T) {

@@ -41,9 +41,13 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 }
 
 func describeOutcome(c *echo.Context, err error) (slog.Level, []slog.Attr) {
+	_, sentStatus := echo.ResolveResponseStatus(c.Response(), nil)
 	if err == nil {
-		_, status := echo.ResolveResponseStatus(c.Response(), nil)
-		return slog.LevelInfo, []slog.Attr{slog.Int("status", status)}
+		return slog.LevelInfo, []slog.Attr{slog.Int("status", sentStatus)}
+	}
+	if isResponseStarted(c) {
+		// Usually the client disconnected during a download.
+		return slog.LevelWarn, []slog.Attr{slog.Int("status", sentStatus), slog.Any("error", err)}
 	}
 	code := toAppError(err).Code
 	status := statusByErrorCode[code]
