@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { pickResizedPhoto } from '../platform/pickResizedPhoto';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useUploadPhotoMutation } from '../services/api/uploadApi';
 
@@ -17,16 +18,15 @@ export interface AvatarSelection extends AvatarSource {
 }
 
 export function useAvatarSelection(initialAvatarKey: string | null): AvatarSelection {
-  const { photoPicker, imageResizer } = usePlatform();
+  const platform = usePlatform();
   const [sendUpload] = useUploadPhotoMutation();
   const [source, setSource] = useState<AvatarSource>({ avatarKey: initialAvatarKey, uri: null });
   const lastUpload = useRef<AvatarSource | null>(null);
 
   async function choosePhoto(): Promise<void> {
-    const pickedUri = await photoPicker.pickPhoto();
-    if (pickedUri !== null) {
-      const { uri } = await imageResizer.resizePhoto(pickedUri);
-      setSource({ avatarKey: null, uri });
+    const photo = await pickResizedPhoto(platform);
+    if (photo !== null) {
+      setSource({ avatarKey: null, uri: photo.uri });
     }
   }
 

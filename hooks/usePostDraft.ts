@@ -8,6 +8,7 @@ import {
   type PostDraft,
   type PostDraftErrors,
 } from '../domain/postDraft';
+import { pickResizedPhoto } from '../platform/pickResizedPhoto';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useUploadPhotoMutation } from '../services/api/uploadApi';
 import { publishPost } from '../store/feed/publishPost';
@@ -31,7 +32,8 @@ interface PostDraftEditor {
 /** Sharing a brew has its own draft, so it never replaces a post that the user began in Feed. */
 export function usePostDraft(sharedBrewId: string | null): PostDraftEditor {
   const dispatch = useAppDispatch();
-  const { crashReporter, files, imageResizer, photoPicker } = usePlatform();
+  const platform = usePlatform();
+  const { crashReporter, files } = platform;
   const { draft, updateDraft, resetDraft } = useDraftState(
     `post.${sharedBrewId ?? 'new'}`,
     postDraftSchema,
@@ -48,9 +50,9 @@ export function usePostDraft(sharedBrewId: string | null): PostDraftEditor {
   }
 
   async function choosePhoto(): Promise<void> {
-    const pickedUri = await photoPicker.pickPhoto();
-    if (pickedUri !== null) {
-      const { uri, width, height } = await imageResizer.resizePhoto(pickedUri);
+    const photo = await pickResizedPhoto(platform);
+    if (photo !== null) {
+      const { uri, width, height } = photo;
       updateDraft({ photo: { fileName: await files.persistPhoto(uri), width, height } });
       deletePhotoFile();
     }

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { buildPhotoFields, type PhotoFields } from '../../../domain/brewForm';
+import { pickResizedPhoto } from '../../../platform/pickResizedPhoto';
 import { usePlatform } from '../../../platform/PlatformProvider';
 import { FieldError } from '../../FieldError';
 import { FormTextField } from '../../FormTextField';
@@ -18,7 +19,7 @@ interface NotesFieldProps {
 }
 
 export function NotesField({ control, savedPhoto }: NotesFieldProps): ReactElement {
-  const { photoPicker, imageResizer, files, crashReporter } = usePlatform();
+  const platform = usePlatform();
   const { field } = useController({ control, name: 'photoChange' });
   const [photoStatus, setPhotoStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
   const photo = field.value === null ? savedPhoto : buildPhotoFields(field.value.fileName);
@@ -26,14 +27,13 @@ export function NotesField({ control, savedPhoto }: NotesFieldProps): ReactEleme
   async function attachPhoto(): Promise<void> {
     setPhotoStatus('loading');
     try {
-      const pickedUri = await photoPicker.pickPhoto();
-      if (pickedUri !== null) {
-        const { uri } = await imageResizer.resizePhoto(pickedUri);
-        field.onChange({ fileName: await files.persistPhoto(uri) });
+      const pickedPhoto = await pickResizedPhoto(platform);
+      if (pickedPhoto !== null) {
+        field.onChange({ fileName: await platform.files.persistPhoto(pickedPhoto.uri) });
       }
       setPhotoStatus('idle');
     } catch (error) {
-      crashReporter.reportError(error);
+      platform.crashReporter.reportError(error);
       setPhotoStatus('failed');
     }
   }
