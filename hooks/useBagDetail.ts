@@ -1,7 +1,10 @@
 import { useMemo } from 'react';
 import { buildWeightCorrection, type BagSummary } from '../domain/bagInventory';
 import { findBestBrew } from '../domain/bestBrew';
+import { buildPhotoFields } from '../domain/brewForm';
 import type { BagFields, BrewRecord } from '../domain/records';
+import { pickResizedPhoto } from '../platform/pickResizedPhoto';
+import { usePlatform } from '../platform/PlatformProvider';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { bagDeleted, bagUpdated } from '../store/records/actions';
 import { selectBrews } from '../store/records/selectors';
@@ -13,6 +16,9 @@ export interface BagDetail {
   /** The bag's brews except `bestBrew`, newest first. */
   otherBrews: BrewRecord[];
   correctWeight: (remainingG: number) => void;
+  /** Rejects when the chosen file cannot be read or stored. */
+  choosePhoto: () => Promise<void>;
+  removePhoto: () => void;
   finishBag: () => void;
   reopenBag: () => void;
   deleteBag: () => void;
@@ -20,6 +26,7 @@ export interface BagDetail {
 
 /** Returns null when the bag is not on this device. */
 export function useBagDetail(bagId: string): BagDetail | null {
+  const platform = usePlatform();
   const dispatch = useAppDispatch();
   const summary = useBagSummaries().find(({ bag }) => bag.id === bagId);
   const brews = useAppSelector(selectBrews);
@@ -33,6 +40,13 @@ export function useBagDetail(bagId: string): BagDetail | null {
     dispatch(bagUpdated({ id: bagId, changes }));
   }
 
+  async function choosePhoto(): Promise<void> {
+    const photo = await pickResizedPhoto(platform);
+    if (photo !== null) {
+      updateBag(buildPhotoFields(await platform.files.persistPhoto(photo.uri)));
+    }
+  }
+
   if (summary === undefined) {
     return null;
   }
@@ -41,6 +55,8 @@ export function useBagDetail(bagId: string): BagDetail | null {
     bestBrew,
     otherBrews,
     correctWeight: remainingG => updateBag(buildWeightCorrection(summary, remainingG)),
+    choosePhoto,
+    removePhoto: () => updateBag(buildPhotoFields(null)),
     finishBag: () => updateBag({ finishedAt: new Date().toISOString() }),
     reopenBag: () => updateBag({ finishedAt: null }),
     deleteBag: () => dispatch(bagDeleted(bagId)),

@@ -1,11 +1,14 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { isBagOpen } from '../../domain/bag';
 import type { BagSummary } from '../../domain/bagInventory';
 import { ActionSheet } from '../ActionSheet';
+import { hasPhoto } from '../brew/RecordPhoto';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
 
@@ -13,11 +16,20 @@ interface BagMenuProps {
   summary: BagSummary;
   onFinish: () => void;
   onBuyAgain: () => void;
+  onChoosePhoto: () => void;
+  onRemovePhoto: () => void;
   onDelete: () => void;
 }
 
-export function BagMenu({ summary, onFinish, onBuyAgain, onDelete }: BagMenuProps): ReactElement {
-  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'delete' | null>(null);
+export function BagMenu({
+  summary,
+  onFinish,
+  onBuyAgain,
+  onChoosePhoto,
+  onRemovePhoto,
+  onDelete,
+}: BagMenuProps): ReactElement {
+  const [visibleSheet, setVisibleSheet] = useState<'menu' | 'removePhoto' | 'delete' | null>(null);
   const closeSheet = (): void => setVisibleSheet(null);
 
   const actions = [
@@ -32,6 +44,16 @@ export function BagMenu({ summary, onFinish, onBuyAgain, onDelete }: BagMenuProp
       description: 'Start a new bag of this coffee',
       icon: ShoppingBag,
       onPress: onBuyAgain,
+    },
+    {
+      label: hasPhoto(summary.bag) ? 'Change photo' : 'Add a photo',
+      icon: ImagePlus,
+      onPress: onChoosePhoto,
+    },
+    hasPhoto(summary.bag) && {
+      label: 'Remove photo',
+      icon: ImageOff,
+      onPress: () => setVisibleSheet('removePhoto'),
     },
     summary.brewCount === 0 && {
       label: 'Delete',
@@ -48,6 +70,14 @@ export function BagMenu({ summary, onFinish, onBuyAgain, onDelete }: BagMenuProp
         visible={visibleSheet === 'menu'}
         title={summary.bag.beanName}
         actions={actions}
+        onClose={closeSheet}
+      />
+      <ConfirmationSheet
+        visible={visibleSheet === 'removePhoto'}
+        title="Remove this bag's photo?"
+        confirmLabel="Remove"
+        cancelLabel="Keep it"
+        onConfirm={onRemovePhoto}
         onClose={closeSheet}
       />
       <ConfirmationSheet

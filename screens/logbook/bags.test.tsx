@@ -145,3 +145,26 @@ describe('Bag detail', () => {
     expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
   });
 });
+
+describe('bag photo', () => {
+  const route = { name: 'BagDetail', params: { bagId: buildBag().id } } as const;
+
+  test('a photo can be added to a bag that was typed in', async () => {
+    const { user } = await renderApp({ bags: [buildBag()], route });
+    await user.press(screen.getByRole('button', { name: 'More options' }));
+
+    await user.press(await screen.findByRole('button', { name: 'Add a photo' }));
+
+    expect(await screen.findByLabelText('Photo of the bag')).toBeOnTheScreen();
+  });
+
+  test('a photo is removed after a confirmation', async () => {
+    const { user } = await renderApp({ bags: [buildBag({ photoKey: 'photo-key' })], route });
+    await user.press(screen.getByRole('button', { name: 'More options' }));
+    await user.press(await screen.findByRole('button', { name: 'Remove photo' }));
+
+    await user.press(await screen.findByRole('button', { name: 'Remove' }));
+
+    await waitFor(() => expect(screen.queryByLabelText('Photo of the bag')).not.toBeOnTheScreen());
+  });
+});
