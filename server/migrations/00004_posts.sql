@@ -30,7 +30,7 @@ CREATE TABLE posts (
     FOREIGN KEY (author_id, coffee_id, brew_id) REFERENCES brews (user_id, coffee_id, id) ON UPDATE CASCADE,
     CHECK (brew_id IS NULL OR coffee_id IS NOT NULL)
 );
-CREATE INDEX posts_author_id_idx ON posts (author_id, created_at, id);
+CREATE INDEX posts_author_id_idx ON posts (author_id, created_at, id) INCLUDE (status);
 CREATE INDEX posts_brew_id_idx ON posts (author_id, brew_id) WHERE brew_id IS NOT NULL;
 CREATE INDEX posts_coffee_id_idx ON posts (coffee_id, created_at, id) WHERE coffee_id IS NOT NULL;
 CREATE INDEX posts_photo_key_idx ON posts (photo_key) WHERE photo_key IS NOT NULL;

@@ -21,30 +21,30 @@ var genericWords = []string{
 	"and", "cafe", "co", "coffee", "coffees", "company", "roaster", "roasters", "roastery", "roasting", "the",
 }
 
-// searchTerm holds the PostgreSQL regular expressions that one query word must match.
-type searchTerm struct {
-	// prefixPattern matches text with a word that starts with the query word.
-	prefixPattern string
-	// tolerantPattern also matches text with a word that is one edit away.
-	tolerantPattern string
+// searchPatterns holds two lists of PostgreSQL regular expressions, each with one per query word.
+type searchPatterns struct {
+	// A prefix pattern matches text with a word that starts with the query word.
+	prefix []string
+	// A tolerant pattern also matches text with a word that is one edit away.
+	tolerant []string
 }
 
-// parseQuery returns one term per significant word of query, or none for a query that is too short.
+// parseQuery returns patterns for the significant words of query, or none if it is too short.
 // text.SearchKey leaves only letters, digits and spaces, so no word needs escaping.
-func parseQuery(query string) []searchTerm {
+func parseQuery(query string) searchPatterns {
+	var patterns searchPatterns
 	if text.Length(query) < minQueryCharacters {
-		return nil
+		return patterns
 	}
-	words := removeGenericWords(strings.Fields(text.SearchKey(query)))
-	terms := make([]searchTerm, len(words))
-	for i, word := range words {
-		prefixPattern := "(^| )" + word
-		terms[i] = searchTerm{prefixPattern: prefixPattern, tolerantPattern: prefixPattern}
+	for i, word := range removeGenericWords(strings.Fields(text.SearchKey(query))) {
+		pattern := "(^| )" + word
+		patterns.prefix = append(patterns.prefix, pattern)
 		if letters := []rune(word); i < maxTypoWords && len(letters) >= minTypoLetters && len(letters) <= maxTypoLetters {
-			terms[i].tolerantPattern += "|(^| )(" + strings.Join(listEditPatterns(letters), "|") + ")( |$)"
+			pattern += "|(^| )(" + strings.Join(listEditPatterns(letters), "|") + ")( |$)"
 		}
+		patterns.tolerant = append(patterns.tolerant, pattern)
 	}
-	return terms
+	return patterns
 }
 
 // removeGenericWords returns words without the generic ones, unless nothing else remains.

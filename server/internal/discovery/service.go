@@ -42,7 +42,7 @@ type Overview struct {
 // collections. Those lists cost more than a search, so they are not computed on every keystroke.
 func (s *Service) GetOverview(ctx context.Context, viewer visibility.Viewer, request Request) (Overview, error) {
 	db := s.db.WithContext(ctx)
-	results, err := searchSegments(db, viewer, request.Query, request.Segment)
+	results, err := runSearch(db, viewer, request.Query, request.Segment)
 	if err != nil || !results.isEmpty() {
 		return Overview{SearchResults: results}, err
 	}

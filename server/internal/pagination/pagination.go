@@ -44,8 +44,10 @@ func ParseCursor(encoded *string) (Cursor, error) {
 	if err != nil || len(data) < timestampBytes+idBytes || (len(data)-timestampBytes)%idBytes != 0 {
 		return Cursor{}, invalidCursor
 	}
-	timestamp := time.UnixMicro(int64(binary.BigEndian.Uint64(data))).UTC()
-	if timestamp.Year() < 0 || timestamp.Year() > maxYear {
+	var microseconds int64
+	_, err = binary.Decode(data, binary.BigEndian, &microseconds)
+	timestamp := time.UnixMicro(microseconds).UTC()
+	if err != nil || timestamp.Year() < 0 || timestamp.Year() > maxYear {
 		return Cursor{}, invalidCursor
 	}
 	var ids []uuid.UUID

@@ -11,9 +11,10 @@ import (
 	"peaberry/internal/visibility"
 )
 
+// is_liked avoids EXISTS, for which PostgreSQL would read every like that the viewer ever gave.
 const postColumns = `posts.id, posts.type, posts.text, posts.like_count, posts.comment_count,
 	posts.status, posts.moderation, posts.withdrawn_at IS NOT NULL AS is_withdrawn, posts.created_at,
-	EXISTS (SELECT FROM likes WHERE likes.post_id = posts.id AND likes.user_id = ?) AS is_liked,
+	(SELECT true FROM likes WHERE likes.post_id = posts.id AND likes.user_id = ?) IS NOT NULL AS is_liked,
 	media.key, media.width, media.height, ` + userColumns + `, ` + brewColumns + `, ` + CoffeeColumns
 
 // A withdrawn post no longer shows its brew or that brew's coffee.
