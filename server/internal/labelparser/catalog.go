@@ -1,6 +1,7 @@
 package labelparser
 
 import (
+	"slices"
 	"strings"
 )
 
@@ -20,6 +21,8 @@ const (
 // knownName is a catalog name prepared for comparison.
 type knownName struct {
 	name, stem string
+	// qualifiers are the numbers, grades and processes that tell similar names apart.
+	qualifiers string
 	// isDistinctive is false for a name that consists of vocabulary words, such as "Espresso Lab".
 	isDistinctive bool
 }
@@ -27,10 +30,11 @@ type knownName struct {
 func prepareKnownNames(names []string, getStem func(tokenList) string) []knownName {
 	var prepared []knownName
 	for _, name := range names {
-		// Confidence 0 treats a near-miss of a vocabulary word, such as "Toaster", as that word.
-		isDistinctive := tokenize(Line{Text: name}).hasUnknownWord()
-		if stem := getStem(tokenize(Line{Text: name, Confidence: 1})); stem != "" {
-			prepared = append(prepared, knownName{name, stem, isDistinctive})
+		// At this confidence a near miss of a frequent word, such as "Toasters", counts as that word.
+		isDistinctive := tokenize(Line{Text: name, Confidence: clearConfidence}).hasUnknownWord()
+		tokens := tokenize(Line{Text: name, Confidence: 1})
+		if stem := getStem(tokens); stem != "" {
+			prepared = append(prepared, knownName{name, stem, tokens.getQualifiers(), isDistinctive})
 		}
 	}
 	return prepared
@@ -70,7 +74,7 @@ func applyKnownNames(candidates []candidate, knownNames []knownName, getStem fun
 		c := &candidates[index]
 		stem, bestSimilarity := getStem(c.tokens), 0.0
 		for _, known := range knownNames {
-			if similarity := known.measureSimilarity(stem, c.getConfidence()); similarity > bestSimilarity {
+			if similarity := known.measureSimilarity(stem, c.phrase); similarity > bestSimilarity {
 				c.name, c.stem, bestSimilarity = known.name, known.stem, similarity
 			}
 		}
@@ -78,8 +82,8 @@ func applyKnownNames(candidates []candidate, knownNames []knownName, getStem fun
 	}
 }
 
-// measureSimilarity returns 0 unless stem, read at ocrConfidence, can be the known name.
-func (k knownName) measureSimilarity(stem string, ocrConfidence float64) float64 {
+// measureSimilarity returns 0 unless stem, the stem of p, can be the known name.
+func (k knownName) measureSimilarity(stem string, p phrase) float64 {
 	if stem == k.stem {
 		return 1
 	}
@@ -87,11 +91,17 @@ func (k knownName) measureSimilarity(stem string, ocrConfidence float64) float64
 		return 0
 	}
 	minSimilarity := minLegibleSimilarity
-	if ocrConfidence < legibleConfidence {
+	if p.getConfidence() < legibleConfidence {
 		minSimilarity = minIllegibleSimilarity
 	}
-	if similarity := computeSimilarity(stem, k.stem); similarity >= minSimilarity {
+	if similarity := computeSimilarity(stem, k.stem); similarity >= minSimilarity && p.tokens.getQualifiers() == k.qualifiers {
 		return similarity
 	}
 	return 0
+}
+
+func (l tokenList) getQualifiers() string {
+	return slices.DeleteFunc(slices.Clone(l), func(t *token) bool {
+		return !t.isNumeric() && !t.hasCategory(categoryProductWord, categoryProcess)
+	}).joinFolded()
 }

@@ -1,7 +1,6 @@
 package labelparser
 
 import (
-	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -23,8 +22,6 @@ const (
 const (
 	minSentenceTokenCount = 4
 	maxHeadingTokenCount  = 8
-	// A short row that is this much larger than ordinary text is a heading, whatever its words.
-	minDisplayHeightRatio = 1.7
 )
 
 var (
@@ -37,9 +34,8 @@ var (
 )
 
 func classifyRows(rows []*row) {
-	bodyHeight := findBodyHeight(rows)
 	for _, current := range rows {
-		current.kind = classifyRow(current, bodyHeight)
+		current.kind = classifyRow(current)
 	}
 	for _, current := range rows {
 		if current.kind == kindHeading && continuesParagraph(current) {
@@ -57,23 +53,13 @@ func continuesParagraph(current *row) bool {
 	return startsInLowerCase || strings.HasSuffix(current.Text, ".") || strings.HasSuffix(current.above.Text, ",")
 }
 
-// findBodyHeight returns the height of ordinary text: the lower tercile, as a bag may have few rows.
-func findBodyHeight(rows []*row) float64 {
-	if len(rows) == 0 {
-		return 0
-	}
-	byHeight := slices.SortedFunc(slices.Values(rows), func(a, b *row) int { return cmp.Compare(a.Box.Height, b.Box.Height) })
-	return byHeight[len(rows)/3].Box.Height
-}
-
-func classifyRow(current *row, bodyHeight float64) rowKind {
-	isDisplayType := current.Box.Height >= minDisplayHeightRatio*bodyHeight && len(current.tokens) <= minSentenceTokenCount
+func classifyRow(current *row) rowKind {
 	switch {
 	case findWebName(current.Text) != "":
 		return kindWebAddress
 	case current.tokens[0].isKey || current.tokens[0].field != fieldNone:
 		return kindKeyValue
-	case isDisplayType:
+	case current.isDisplayType && len(current.tokens) <= minSentenceTokenCount:
 		return kindHeading
 	case isFlavorList(current):
 		return kindFlavors

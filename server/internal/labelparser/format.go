@@ -26,8 +26,12 @@ func formatRoasterName(p phrase) string {
 	return formatName(slices.Concat(p.findBusinessPrefix(), p.tokens, p.findBusinessSuffix()))
 }
 
-// formatBeanName completes a name that is only a region, a variety or a grade with the country printed before it.
 func formatBeanName(p phrase) string {
+	return formatName(slices.Concat(p.findCountryPrefix(), p.tokens, p.findBeanSuffix()))
+}
+
+// findCountryPrefix returns the country printed before a name that is only a region, a variety or a grade.
+func (p phrase) findCountryPrefix() tokenList {
 	first := p.getFirstRow()
 	preceding := first.tokens[:max(slices.Index(first.tokens, p.tokens[0]), 0)]
 	if len(preceding) == 0 && first.isWithin(first.above, maxAdjacentGap) {
@@ -35,9 +39,19 @@ func formatBeanName(p phrase) string {
 	}
 	if len(preceding) == 1 && preceding.hasCategory(categoryCountry) &&
 		p.tokens.hasOnlyCategory(categoryRegion, categoryVariety, categoryProductWord, categoryProcess) {
-		return formatName(slices.Concat(preceding, p.tokens))
+		return preceding
 	}
-	return formatName(p.tokens)
+	return nil
+}
+
+// findBeanSuffix returns a word such as "Blend" or "Estate" that ends the name in a row of its own.
+func (p phrase) findBeanSuffix() tokenList {
+	last := p.getLastRow()
+	if canStack(last, last.below) && len(strings.Fields(last.below.Text)) == 1 &&
+		last.below.tokens.hasOnlyCategory(categoryProductWord, categoryFarmWord) && !last.below.tokens.hasCategory(categoryGenericWord) {
+		return last.below.tokens
+	}
+	return nil
 }
 
 // formatName joins tokens in title case, with the vocabulary's spelling and without list punctuation.
@@ -60,7 +74,8 @@ func formatName(tokens tokenList) string {
 
 func formatToken(t *token) string {
 	for _, candidate := range t.terms {
-		if slices.Contains(respelledCategories, candidate.category) {
+		isCertain := len(t.folded) >= minClearLengthForOneEdit || t.folded == foldText(candidate.spelling) || t.hasCategory(frequentCategories...)
+		if isCertain && slices.Contains(respelledCategories, candidate.category) {
 			return candidate.spelling
 		}
 	}

@@ -9,22 +9,23 @@ import (
 type labelField string
 
 const (
-	fieldNone        labelField = ""
-	fieldRoaster     labelField = "roaster"
-	fieldName        labelField = "name"
-	fieldFarm        labelField = "farm"
-	fieldProducer    labelField = "producer"
-	fieldOrigin      labelField = "origin"
-	fieldRegion      labelField = "region"
-	fieldProcess     labelField = "process"
-	fieldRoastLevel  labelField = "roastLevel"
-	fieldRoastDate   labelField = "roastDate"
-	fieldExpiryDate  labelField = "expiryDate"
-	fieldHarvestDate labelField = "harvestDate"
-	fieldVariety     labelField = "variety"
-	fieldFlavor      labelField = "flavor"
-	fieldOther       labelField = "other"
-	fieldWeight      labelField = "weight"
+	fieldNone          labelField = ""
+	fieldRoaster       labelField = "roaster"
+	fieldRoastLocation labelField = "roastLocation"
+	fieldName          labelField = "name"
+	fieldFarm          labelField = "farm"
+	fieldProducer      labelField = "producer"
+	fieldOrigin        labelField = "origin"
+	fieldRegion        labelField = "region"
+	fieldProcess       labelField = "process"
+	fieldRoastLevel    labelField = "roastLevel"
+	fieldRoastDate     labelField = "roastDate"
+	fieldExpiryDate    labelField = "expiryDate"
+	fieldHarvestDate   labelField = "harvestDate"
+	fieldVariety       labelField = "variety"
+	fieldFlavor        labelField = "flavor"
+	fieldOther         labelField = "other"
+	fieldWeight        labelField = "weight"
 )
 
 // The largest gaps between a key and its value, in multiples of the type height.
@@ -69,7 +70,7 @@ func (t *token) getKeyField() labelField {
 // markKeys tells keys from the same words inside a name or a sentence. A key has a colon, stands
 // alone, starts its row, or follows another key in its row.
 func markKeys(current *row) {
-	hasOnlyKeys := current.tokens.hasOnlyCategory(categoryKey)
+	hasOnlyKeys := current.tokens.hasOnlyCategory(categoryKey) && !current.isDisplayType
 	hasEarlierKey := false
 	for index, t := range current.tokens {
 		key, isListed := t.findTerm(categoryKey)

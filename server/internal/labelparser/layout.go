@@ -9,12 +9,14 @@ import (
 
 // Gaps are in multiples of the type height.
 const (
-	maxWordGap         = 0.6
+	maxWordGap         = 0.15
 	maxWordHeightRatio = 1.35
 
 	maxBlockGap         = 0.7
 	maxBlockHeightRatio = 1.3
 	maxAlignmentError   = 1.0
+
+	minDisplayHeightRatio = 1.7
 
 	minLineConfidence = 0.6
 )
@@ -25,6 +27,8 @@ type row struct {
 	tokens              tokenList
 	above, below, right *row
 	kind                rowKind
+	// isDisplayType is true for a row that is much larger than ordinary text.
+	isDisplayType bool
 }
 
 // buildRows returns the legible lines as linked rows, from top to bottom.
@@ -39,12 +43,23 @@ func buildRows(lines []Line) []*row {
 		}
 	}
 	slices.SortStableFunc(rows, func(a, b *row) int { return cmp.Compare(a.Box.CenterY, b.Box.CenterY) })
+	bodyHeight := findBodyHeight(rows)
 	for _, current := range rows {
+		current.isDisplayType = current.Box.Height >= minDisplayHeightRatio*bodyHeight
 		current.above = findNearestRow(current, rows, func(other *row) bool { return isBelow(other.Box, current.Box) })
 		current.below = findNearestRow(current, rows, func(other *row) bool { return isBelow(current.Box, other.Box) })
 		current.right = findNearestRow(current, rows, func(other *row) bool { return isRightOf(current.Box, other.Box) })
 	}
 	return rows
+}
+
+// findBodyHeight returns the height of ordinary text: the lower tercile, as a bag may have few rows.
+func findBodyHeight(rows []*row) float64 {
+	if len(rows) == 0 {
+		return 0
+	}
+	byHeight := slices.SortedFunc(slices.Values(rows), func(a, b *row) int { return cmp.Compare(a.Box.Height, b.Box.Height) })
+	return byHeight[len(rows)/3].Box.Height
 }
 
 // isStrayCharacter is true for the single letter or digit that OCR reads in an ornament.

@@ -45,7 +45,7 @@ func rateCountry(country mention) float64 {
 	case country.token.field == fieldOrigin || country.token.field == fieldRegion:
 		return confidenceKeyed
 	// "Colombia" is also a variety, and "Ethiopian" describes several.
-	case country.token.field == fieldVariety:
+	case country.token.field == fieldVariety || country.token.field == fieldRoastLocation:
 		return confidenceDoubtful
 	case country.isAmbiguous && len(country.getSegment()) > 1:
 		return confidenceDoubtful
@@ -77,10 +77,13 @@ func listCountriesOf(region mention) []string {
 }
 
 func rateRegion(region mention, country Field[string]) float64 {
+	isKeyed := region.token.field == fieldRegion || region.token.field == fieldOrigin
 	isInCountry := slices.Contains(listCountriesOf(region), country.Value)
 	isPartOfName := len(region.getSegment().removeCategory(categoryRegion, categoryCountry)) > 0
 	switch {
-	case region.token.field == fieldRegion || region.token.field == fieldOrigin:
+	case isKeyed && region.isAmbiguous:
+		return confidenceInferred
+	case isKeyed:
 		return confidenceKeyed
 	case !isInCountry, region.isAmbiguous && (isPartOfName || region.token.field != fieldNone):
 		return confidenceDoubtful

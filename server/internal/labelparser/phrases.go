@@ -18,6 +18,9 @@ const (
 	maxStackHeightRatio = 1.9
 )
 
+// nameFields are the fields whose value can be a name.
+var nameFields = []labelField{fieldNone, fieldRoaster, fieldName, fieldFarm, fieldProducer}
+
 var quantityPattern = regexp.MustCompile(`(?i)^\d+(?:g|gr|gm|ge|kg|[o0]z|lbs?|m|masl|msnm)$`)
 
 // phrase is a run of tokens that may be a name, with the rows that it spans.
@@ -66,7 +69,7 @@ func listSegments(current *row) []tokenList {
 		if t.isKey {
 			continue
 		}
-		if index == 0 || isNameBoundary(current.tokens[index-1], t) {
+		if index == 0 || isNameBoundary(current.tokens[:index], t) {
 			segments = append(segments, nil)
 		}
 		segments[len(segments)-1] = append(segments[len(segments)-1], t)
@@ -74,14 +77,18 @@ func listSegments(current *row) []tokenList {
 	return segments
 }
 
-func isNameBoundary(previous, next *token) bool {
+func isNameBoundary(preceding tokenList, next *token) bool {
+	previous := preceding[len(preceding)-1]
 	isAbbreviation := strings.TrimSpace(next.separator) == "." && len(previous.folded) <= 2
-	endsRoasterName := previous.hasCategory(categoryRoasterWord, categoryCompanyWord) && !next.hasCategory(categoryRoasterWord, categoryCompanyWord)
+	endsRoasterName := len(preceding) > 1 && previous.hasCategory(categoryRoasterWord, categoryCompanyWord) && !next.hasCategory(categoryRoasterWord, categoryCompanyWord)
 	return previous.isKey || endsRoasterName || next.folded == "by" || (next.startsSegment() && !isAbbreviation)
 }
 
 func canStack(upper, lower *row) bool {
-	isNamePart := func(r *row) bool { return r.kind == kindHeading && !r.tokens.isBusinessSuffix() }
+	isNamePart := func(r *row) bool {
+		isDescription := r.tokens.hasCategory(categoryCompanyWord) && r.tokens.hasCategory(categoryGenericWord)
+		return r.kind == kindHeading && !r.tokens.isBusinessSuffix() && !isDescription
+	}
 	return upper.isWithin(lower, maxStackGap) && isNamePart(upper) && isNamePart(lower) &&
 		upper.isAlignedWith(lower) && measureHeightRatio(upper.Box, lower.Box) <= maxStackHeightRatio
 }
@@ -119,13 +126,17 @@ func canBeName(p phrase) bool {
 	// A stack that lost a whole row to trimming is already listed as a shorter one.
 	spansItsRows := len(p.rows) == 1 ||
 		(slices.Contains(p.getFirstRow().tokens, p.tokens[0]) && slices.Contains(p.getLastRow().tokens, p.tokens[len(p.tokens)-1]))
-	hasOneField := len(p.tokens.selectField(p.tokens[0].field)) == len(p.tokens)
+	field := p.tokens[0].field
+	isFarmAsOrigin := (field == fieldOrigin || field == fieldRegion) && p.tokens.hasUnknownWord()
+	hasNameField := (slices.Contains(nameFields, field) || isFarmAsOrigin) && len(p.tokens.selectField(field)) == len(p.tokens)
 	hasWord := slices.ContainsFunc(p.tokens, func(t *token) bool {
-		return t.hasCategory(categoryProductWord) || !(t.isNumeric() || t.hasCategory(
+		return t.hasCategory(categoryProductWord) || (!t.isNumeric() && !t.hasCategory(
 			categoryRoasterWord, categoryCompanyWord, categoryConnector, categoryUnit, categoryGenericWord, categorySentenceWord, categoryMonth))
 	})
 	hasNumberAsName := p.tokens[0].isNumeric() && p.tokens[1:].isBusinessSuffix()
-	return spansItsRows && hasOneField && (hasWord || hasNumberAsName)
+	isBareDetail := len(p.tokens) == 1 && !p.getFirstRow().isDisplayType &&
+		(p.tokens.hasCategory(categoryProcess, categoryRoastLevel) || p.getFirstRow().kind == kindFlavors)
+	return spansItsRows && hasNameField && !isBareDetail && (hasWord || hasNumberAsName)
 }
 
 // isBusinessSuffix is true for text such as "Coffee Roasters" or "Coffee Co".

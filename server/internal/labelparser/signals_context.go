@@ -1,6 +1,7 @@
 package labelparser
 
 import (
+	"math"
 	"regexp"
 	"slices"
 	"strings"
@@ -11,7 +12,7 @@ const (
 	maxAdjacentGap = 1.3
 	maxNearbyGap   = 4.0
 
-	minStemSimilarity = 0.75
+	minStemSimilarity = 0.6
 	// A shorter stem occurs inside unrelated words.
 	minContainedStemLength = 4
 )
@@ -34,7 +35,7 @@ func (p phrase) findBusinessSuffix() tokenList {
 	for range maxRowCount {
 		neighbors := []*row{current.right, current.below}
 		index := slices.IndexFunc(neighbors, func(next *row) bool {
-			return current.isWithin(next, maxAdjacentGap) && next.tokens.isBusinessSuffix()
+			return current.isWithin(next, maxAdjacentGap) && next.tokens.isBusinessSuffix() && next.Box.Height < maxStackHeightRatio*p.getHeight()
 		})
 		if index < 0 {
 			break
@@ -106,6 +107,26 @@ func measureAdjacentOrigin(p phrase, _ *nameContext) float64 {
 	return toUnit(p.hasAdjacentRow(hasOrigin) || slices.ContainsFunc(p.rows, hasOrigin))
 }
 
+// measureNearbyCountry falls with the distance to the nearest row that names a country.
+func measureNearbyCountry(p phrase, label *nameContext) float64 {
+	proximity := 0.0
+	for _, country := range findMentions(label.rows, categoryCountry) {
+		for _, current := range p.rows {
+			height := (current.Box.Height + country.row.Box.Height) / 2
+			proximity = max(proximity, 1-measureDistance(current.Box, country.row.Box)/(maxNearbyGap*height))
+		}
+	}
+	return proximity
+}
+
+// measureCountryBesideName is 1 for a bare country that only introduces a more specific name.
+func measureCountryBesideName(p phrase, _ *nameContext) float64 {
+	hasName := func(r *row) bool {
+		return r.kind == kindHeading && (r.tokens.hasUnknownWord() || r.tokens.hasCategory(categoryRegion, categoryFarmWord))
+	}
+	return toUnit(p.tokens.hasOnlyCategory(categoryCountry, categoryGenericWord) && (p.hasAdjacentRow(hasName) || slices.ContainsFunc(p.rows, hasName)))
+}
+
 // measureNearbyDetails falls with the distance to the flavors, process or variety that follow the phrase.
 func measureNearbyDetails(p phrase, label *nameContext) float64 {
 	last := p.getLastRow()
@@ -120,20 +141,36 @@ func measureNearbyDetails(p phrase, label *nameContext) float64 {
 	return clampUnit(1 - measureDistance(last.Box, details.Box)/(maxNearbyGap*last.Box.Height))
 }
 
-// measureWebAddressMatch is the share of a web address that the phrase spells.
+// measureWebAddressMatch grows with the share of a web address that the phrase spells.
 func measureWebAddressMatch(p phrase, label *nameContext) float64 {
-	stem := p.tokens.getRoasterStem()
-	if p.getFirstRow().kind == kindWebAddress {
-		return 0
-	}
-	match := 0.0
+	stem, match := p.tokens.getRoasterStem(), 0.0
 	for _, webStem := range label.webStems {
-		similarity := computeSimilarity(stem, webStem)
-		if similarity >= minStemSimilarity || (len(stem) >= minContainedStemLength && strings.Contains(webStem, stem)) {
-			match = max(match, similarity)
+		if p.getFirstRow().kind != kindWebAddress && containsStem(webStem, stem) {
+			match = max(match, math.Sqrt(computeSimilarity(stem, webStem)))
 		}
 	}
 	return match
+}
+
+// measureRedundantWebAddress is 1 for a web address whose name is also printed, with its proper spacing.
+func measureRedundantWebAddress(p phrase, label *nameContext) float64 {
+	return toUnit(p.getFirstRow().kind == kindWebAddress && slices.ContainsFunc(label.nameRows, func(other *row) bool {
+		return containsStem(p.tokens.getRoasterStem(), other.tokens.getRoasterStem())
+	}))
+}
+
+// measureMisreadCopy is 1 when a similar row has a higher OCR confidence, as plain type has over a logo.
+func measureMisreadCopy(p phrase, label *nameContext) float64 {
+	stem := p.tokens.getRoasterStem()
+	return toUnit(slices.ContainsFunc(label.phrases, func(other phrase) bool {
+		otherStem := other.tokens.getRoasterStem()
+		return other.getConfidence() > p.getConfidence() && otherStem != stem && !p.overlaps(other) &&
+			!strings.Contains(stem, otherStem) && computeSimilarity(stem, otherStem) >= minStemSimilarity
+	}))
+}
+
+func containsStem(outer, inner string) bool {
+	return outer == inner || (len(inner) >= minContainedStemLength && strings.Contains(outer, inner))
 }
 
 // measureRepetition is 1 when another row repeats the phrase.

@@ -1,28 +1,31 @@
 package labelparser
 
 import (
+	"cmp"
 	"math"
 	"slices"
 )
 
 // nameContext holds what the signals need to know about the whole label.
 type nameContext struct {
-	rows []*row
+	rows    []*row
+	phrases []phrase
 	// nameRows are the legible headings with a word that may be a name, from top to bottom.
-	nameRows      []*row
-	maxNameHeight float64
+	nameRows []*row
+	// headingHeight is the height of the largest name, not counting the excess of an outsize logo.
+	headingHeight float64
 	webStems      []string
 }
 
 func newNameContext(rows []*row, phrases []phrase) *nameContext {
 	const minConfidence, minLength = 0.75, 3
-	label := &nameContext{rows: rows}
+	label := &nameContext{rows: rows, phrases: phrases}
 	for _, current := range rows {
 		if current.hasNameWord() && current.Confidence >= minConfidence && len(current.tokens.joinFolded()) >= minLength {
 			label.nameRows = append(label.nameRows, current)
-			label.maxNameHeight = max(label.maxNameHeight, current.Box.Height)
 		}
 	}
+	label.headingHeight = findHeadingHeight(label.nameRows)
 	for _, p := range phrases {
 		if p.getFirstRow().kind == kindWebAddress {
 			label.webStems = append(label.webStems, p.tokens.getRoasterStem())
@@ -31,18 +34,49 @@ func newNameContext(rows []*row, phrases []phrase) *nameContext {
 	return label
 }
 
+func findHeadingHeight(nameRows []*row) float64 {
+	const maxLeadRatio = 1.3
+	byHeight := slices.SortedFunc(slices.Values(nameRows), func(a, b *row) int { return cmp.Compare(b.Box.Height, a.Box.Height) })
+	if len(byHeight) == 0 {
+		return 0
+	}
+	largest := byHeight[0]
+	for _, other := range byHeight[1:] {
+		if !largest.sharesBlockWith(other) {
+			return min(largest.Box.Height, maxLeadRatio*other.Box.Height)
+		}
+	}
+	return largest.Box.Height
+}
+
 func (r *row) hasNameWord() bool {
 	return r.kind == kindHeading &&
 		(r.tokens.hasUnknownWord() || r.tokens.hasCategory(categoryCountry, categoryRegion, categoryFarmWord, categoryProductWord))
 }
 
-// measureSize is 1 for the largest name on the label and 0 at a quarter of its height.
+// measureSize is 1 for the largest names on the label and 0 at a quarter of their height.
 func measureSize(p phrase, label *nameContext) float64 {
+	return clampUnit(1 + math.Log2(p.getHeight()/label.headingHeight)/2)
+}
+
+// measureOutsize is 1 for type that dwarfs every other name, as only a logo does.
+func measureOutsize(p phrase, label *nameContext) float64 {
+	return clampUnit(math.Log2(p.getHeight() / label.headingHeight))
+}
+
+func (p phrase) getHeight() float64 {
 	height := 0.0
 	for _, current := range p.rows {
 		height += current.Box.Height / float64(len(p.rows))
 	}
-	return clampUnit(1 + math.Log2(height/max(label.maxNameHeight, height))/2)
+	return height
+}
+
+// measureSubtitle is 1 directly under a larger name, which the phrase then only describes.
+func measureSubtitle(p phrase, _ *nameContext) float64 {
+	first := p.getFirstRow()
+	return toUnit(first.isWithin(first.above, maxBlockGap) && first.above.kind == kindHeading && first.above.tokens.hasUnknownWord() &&
+		first.above.Box.Height > maxBlockHeightRatio*first.Box.Height)
 }
 
 // measureIsolation grows with the distance to the nearest row that is not part of a logo.
@@ -103,10 +137,25 @@ func measureIncompleteRow(p phrase, _ *nameContext) float64 {
 	}))
 }
 
+// measureListPosition grows with the rows that precede the phrase in its block. A name heads its list.
+func measureListPosition(p phrase, _ *nameContext) float64 {
+	const maxRowCount = 3
+	position := 0.0
+	current := p.getFirstRow()
+	for range maxRowCount {
+		if !current.sharesBlockWith(current.above) {
+			break
+		}
+		current = current.above
+		position += toUnit(!current.tokens.hasOnlyCategory(categoryCountry, categoryGenericWord)) / 2
+	}
+	return clampUnit(position)
+}
+
 // canOmit reports whether the phrase is a whole name without the adjacent token: "Karimu" needs no
 // "Washed", but "Blend" needs "Cold Brew".
 func (p phrase) canOmit(adjacent *token) bool {
-	return isFiller(adjacent) || adjacent.hasCategory(categoryCountry) || (isDetail(adjacent) && p.tokens.hasUnknownWord())
+	return isFiller(adjacent) || adjacent.hasCategory(categoryCountry, categoryPlace) || (isDetail(adjacent) && p.tokens.hasUnknownWord())
 }
 
 // measureDetailRow is 1 for a stack that joins a name with a row of origin, variety or process.

@@ -14,11 +14,6 @@ func measureField(anyOf ...labelField) func(phrase, *nameContext) float64 {
 	return func(p phrase, _ *nameContext) float64 { return toUnit(slices.Contains(anyOf, p.tokens[0].field)) }
 }
 
-// measureDetailField is 1 for the value of a key that introduces no name, such as "Altitude".
-func measureDetailField(p phrase, label *nameContext) float64 {
-	return 1 - measureField(fieldNone, fieldRoaster, fieldName, fieldFarm, fieldProducer)(p, label)
-}
-
 // measureCategory is 1 when a word of the phrase belongs to any of anyOf.
 func measureCategory(anyOf ...category) func(phrase, *nameContext) float64 {
 	return func(p phrase, _ *nameContext) float64 { return toUnit(p.tokens.hasCategory(anyOf...)) }
@@ -36,11 +31,30 @@ func measureOnly(anyOf ...category) func(phrase, *nameContext) float64 {
 	return func(p phrase, _ *nameContext) float64 { return toUnit(p.tokens.hasOnlyCategory(anyOf...)) }
 }
 
+// measureCompanyAffix is 1 for "Ridge Coffee" and "Café Ridge", and 0 for "Coffee for Everyone".
+func measureCompanyAffix(p phrase, _ *nameContext) float64 {
+	hasPrefix := len(p.tokens) > 1 && p.tokens[0].hasCategory(categoryCompanyWord) && p.tokens[1].isUnknownWord()
+	return toUnit(hasPrefix || p.tokens[len(p.tokens)-1].hasCategory(categoryCompanyWord))
+}
+
 // measureByline is 1 for the name in "by NAME", which credits a grower or a parent company.
 func measureByline(p phrase, _ *nameContext) float64 {
-	tokens := p.getFirstRow().tokens
+	first := p.getFirstRow()
+	tokens := first.tokens
+	if first.isWithin(first.above, maxStackGap) {
+		tokens = slices.Concat(first.above.tokens, tokens)
+	}
 	index := slices.Index(tokens, p.tokens[0])
 	return toUnit(index > 0 && tokens[index-1].hasCategory(categoryConnector))
+}
+
+// measureSentenceCase is 1 for a lower-case word among others, as names capitalize all words or none.
+func measureSentenceCase(p phrase, _ *nameContext) float64 {
+	first := p.getFirstRow()
+	isLogotype := first.Text == strings.ToLower(first.Text) && len(first.tokens.removeCategory(categoryConnector)) <= 2
+	return toUnit(first.kind != kindWebAddress && !isLogotype && slices.ContainsFunc(p.tokens, func(t *token) bool {
+		return t.isUnknownWord() && t.text == strings.ToLower(t.text)
+	}))
 }
 
 // measureBrandStyle is 1 for what is typical of brands: a possessive, an ampersand or a lower-case logotype.

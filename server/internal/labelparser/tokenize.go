@@ -9,23 +9,9 @@ import (
 const (
 	maxTermWordCount = 5
 
-	// Shorter words are too often one edit away from an unrelated term.
-	minLengthForOneEdit  = 6
-	minLengthForTwoEdits = 11
-	// A line at this OCR confidence has no misread character, so its short words need an exact match.
-	certainLineConfidence = 0.985
-	minCertainFuzzyLength = 8
-
-	// Below this OCR confidence a line probably has several misread characters.
-	legibleConfidence     = 0.9
-	minLogoWordSimilarity = 0.62
-
 	minJoinedTermLength = 4
 	maxJoinedWordLength = 40
 )
-
-// logoWords are set so small in logos that they are misread more than any other words.
-var logoWords = []string{"coffee", "roasters"}
 
 var wordPattern = regexp.MustCompile(`[\p{L}\p{N}]+(?:['’][\p{L}\p{N}]+)*|&`)
 
@@ -92,28 +78,6 @@ func canFormTerm(words tokenList) bool {
 	hasListPunctuation := slices.ContainsFunc(words[1:], func(t *token) bool { return strings.ContainsAny(t.separator, ",:|·/") })
 	hasOuterSymbol := len(words) > 1 && (words[0].folded == "" || words[len(words)-1].folded == "")
 	return !hasListPunctuation && !hasOuterSymbol
-}
-
-// findMisreadTerms returns the terms that have as many words as words and differ by an OCR error.
-func findMisreadTerms(words tokenList, lineConfidence float64) []term {
-	folded := words.joinFolded()
-	for _, logoWord := range logoWords {
-		if len(words) == 1 && lineConfidence < legibleConfidence && computeSimilarity(folded, logoWord) >= minLogoWordSimilarity {
-			return findTerms(logoWord)
-		}
-	}
-	if len(folded) < minLengthForOneEdit || (lineConfidence >= certainLineConfidence && len(folded) < minCertainFuzzyLength) {
-		return nil
-	}
-	maxEditCount := 1
-	if len(folded) >= minLengthForTwoEdits {
-		maxEditCount = 2
-	}
-	terms := findSimilarTerms(folded, maxEditCount)
-	if terms == nil || len(strings.Fields(terms[0].spelling)) < len(words) {
-		return nil
-	}
-	return terms
 }
 
 // splitJoinedWord restores the spaces in "WASHEDCATURRA" or "ridgecoffee". A part outside the

@@ -1,9 +1,6 @@
 package ocr
 
-import (
-	"image"
-	"math"
-)
+import "math"
 
 // Box is a rotated rectangle, in pixels. The y axis points down.
 type Box struct {
@@ -43,20 +40,6 @@ func (b Box) scale(factor float64) Box {
 	return Box{b.CenterX * factor, b.CenterY * factor, b.Width * factor, b.Height * factor, b.Angle, b.Curvature / factor}
 }
 
-func (b Box) translate(offset image.Point) Box {
-	b.CenterX += float64(offset.X)
-	b.CenterY += float64(offset.Y)
-	return b
-}
-
-// expand moves each edge outwards by ratio × area / perimeter.
-func (b Box) expand(ratio float64) Box {
-	margin := ratio * b.Width * b.Height / (2 * (b.Width + b.Height))
-	b.Width += 2 * margin * WidthMargin
-	b.Height += 2 * margin
-	return b
-}
-
 // locatePoint returns the image coordinates of the point at the given offsets from the center.
 func (b Box) locatePoint(along, across float64) (x, y float64) {
 	if b.Curvature != 0 {
@@ -66,29 +49,6 @@ func (b Box) locatePoint(along, across float64) (x, y float64) {
 	}
 	sin, cos := math.Sincos(b.Angle)
 	return b.CenterX + along*cos - across*sin, b.CenterY + along*sin + across*cos
-}
-
-// containsPoint reports whether the box covers the image coordinates x and y.
-func (b Box) containsPoint(x, y float64) bool {
-	offset := Box{CenterX: x - b.CenterX, CenterY: y - b.CenterY}.rotate(-b.Angle)
-	along, across := offset.CenterX, offset.CenterY
-	if b.Curvature != 0 {
-		sin, cos := along*b.Curvature, 1-across*b.Curvature
-		along, across = math.Atan2(sin, cos)/b.Curvature, (1-math.Hypot(sin, cos))/b.Curvature
-	}
-	return math.Abs(along) <= b.Width/2 && math.Abs(across) <= b.Height/2
-}
-
-// computeBounds returns the axis-aligned rectangle around the corners and edge midpoints.
-func (b Box) computeBounds() image.Rectangle {
-	var bounds image.Rectangle
-	for _, along := range []float64{-b.Width / 2, 0, b.Width / 2} {
-		for _, across := range []float64{-b.Height / 2, b.Height / 2} {
-			x, y := b.locatePoint(along, across)
-			bounds = bounds.Union(image.Rect(int(x), int(y), int(x)+1, int(y)+1))
-		}
-	}
-	return bounds
 }
 
 func normalizeAngle(angle float64) float64 {

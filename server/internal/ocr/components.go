@@ -2,6 +2,8 @@ package ocr
 
 import "image"
 
+const minPixelProbability = 0.3
+
 // component is an 8-connected set of pixels that probably belong to text.
 type component struct {
 	// outline holds the pixels that touch a pixel outside the component.
@@ -17,7 +19,7 @@ func findComponents(probabilities []float32, bounds image.Rectangle) []component
 	var components []component
 	isVisited := make([]bool, len(probabilities))
 	for index, probability := range probabilities {
-		if probability > MinPixelProbability && !isVisited[index] {
+		if probability > minPixelProbability && !isVisited[index] {
 			isVisited[index] = true
 			seed := image.Pt(index%bounds.Dx(), index/bounds.Dx())
 			components = append(components, fillComponent(probabilities, bounds, isVisited, seed))
@@ -40,7 +42,7 @@ func fillComponent(probabilities []float32, bounds image.Rectangle, isVisited []
 		for _, offset := range neighborOffsets {
 			neighbor := pixel.Add(offset)
 			index := neighbor.Y*bounds.Dx() + neighbor.X
-			if !neighbor.In(bounds) || probabilities[index] <= MinPixelProbability {
+			if !neighbor.In(bounds) || probabilities[index] <= minPixelProbability {
 				isOnOutline = true
 			} else if !isVisited[index] {
 				isVisited[index] = true

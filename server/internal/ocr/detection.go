@@ -11,25 +11,17 @@ import (
 	"github.com/disintegration/imaging"
 )
 
-var (
-	OverviewPixelCount      = 650000.0
-	DetailPixelCount        = 1.0
-	MaxDetailZoom           = 2.0
-	BaseStretch             = 1.0
-	RegionMargin            = 0.07
-	MinDisplayTypeHeight    = 16.0
-	MaxBoxCount             = 40.0
-	BoxExpansionRatio       = 1.2
-	WidthMargin             = 1.5
-	RetryConfidence         = 0.88
-	MinComponentProbability = 0.6
-)
-
 const (
-	MinPixelProbability = 0.3
+	// detectionPixelCount is the size of the model's input, about 930 × 700 for a phone photo.
+	detectionPixelCount = 650_000
 	// detectionStride must divide both sides of the model's input.
-	detectionStride        = 32
-	minComponentPixelCount = 12
+	detectionStride = 32
+
+	minComponentProbability = 0.6
+	minComponentPixelCount  = 12
+
+	// maxBoxCount bounds the recognition time. The smallest print is dropped.
+	maxBoxCount = 40
 )
 
 var detectionNormalization = normalization{
@@ -37,61 +29,48 @@ var detectionNormalization = normalization{
 	deviation: [channelCount]float32{0.229, 0.224, 0.225},
 }
 
-// detectBoxes returns the text boxes of source, largest type first. A low-resolution overview finds
-// display type and the region that holds text; a second pass zooms in on that region for small print.
+// detectBoxes returns the text boxes of source, largest type first.
 func (e *Engine) detectBoxes(ctx context.Context, source *image.RGBA) ([]Box, error) {
-	scale := computeScale(source.Rect, OverviewPixelCount)
-	boxes, err := e.detectInRegion(ctx, source, source.Rect, scale)
+	input, scale := buildDetectionInput(source)
+	var outlines [][]image.Point
+	err := e.detector.run(ctx, buildImageTensor(input.Pix, input.Rect.Size(), detectionNormalization), func(probabilities []float32) {
+		for _, component := range findComponents(probabilities, input.Rect) {
+			if component.pixelCount >= minComponentPixelCount && component.meanProbability >= minComponentProbability {
+				outlines = append(outlines, component.outline)
+			}
+		}
+	})
 	if err != nil {
 		return nil, err
 	}
-	region := findTextRegion(boxes, source.Rect)
-	if zoomedScale := computeScale(region, DetailPixelCount); zoomedScale >= 1.3*scale {
-		if boxes, err = e.detectInRegion(ctx, source, region, min(zoomedScale, MaxDetailZoom*scale)); err != nil {
-			return nil, err
-		}
+
+	boxes := joinFragments(outlines)
+	for index, box := range boxes {
+		boxes[index] = expandCore(box).scale(1 / scale)
 	}
 	slices.SortStableFunc(boxes, func(a, b Box) int {
 		return cmp.Compare(min(b.Width, b.Height), min(a.Width, a.Height))
 	})
-	return boxes[:min(len(boxes), int(MaxBoxCount))], nil
+	return boxes[:min(len(boxes), maxBoxCount)], nil
 }
 
-// computeScale returns the factor that resizes region to pixelCount pixels, with no side above maxImageSide.
-func computeScale(region image.Rectangle, pixelCount float64) float64 {
-	width, height := float64(region.Dx()), float64(region.Dy())
-	return min(math.Sqrt(pixelCount/(width*height)), maxImageSide/max(width, height))
-}
-
-// findTextRegion returns the part of bounds around boxes, or all of bounds if there is no such part.
-func findTextRegion(boxes []Box, bounds image.Rectangle) image.Rectangle {
-	var region image.Rectangle
-	margin := int(RegionMargin * float64(max(bounds.Dx(), bounds.Dy())))
-	for _, box := range boxes {
-		region = region.Union(box.computeBounds().Inset(-margin).Intersect(bounds))
-	}
-	if region.Empty() {
-		return bounds
-	}
-	return region
-}
-
-// detectInRegion runs the model on region, resized by scale, and returns boxes in source coordinates.
-func (e *Engine) detectInRegion(ctx context.Context, source *image.RGBA, region image.Rectangle, scale float64) ([]Box, error) {
-	width := max(1, int(math.Round(float64(region.Dx())*scale)))
-	height := max(1, int(math.Round(float64(region.Dy())*scale)))
+// buildDetectionInput resizes source by scale and pads it on the right and at the bottom.
+func buildDetectionInput(source *image.RGBA) (input *image.NRGBA, scale float64) {
+	sourceWidth, sourceHeight := float64(source.Rect.Dx()), float64(source.Rect.Dy())
+	scale = min(math.Sqrt(detectionPixelCount/(sourceWidth*sourceHeight)), maxImageSide/max(sourceWidth, sourceHeight))
+	width, height := max(1, int(math.Round(sourceWidth*scale))), max(1, int(math.Round(sourceHeight*scale)))
 	canvas := imaging.New(roundUp(width, detectionStride), roundUp(height, detectionStride), color.Gray{Y: 128})
-	input := imaging.Paste(canvas, imaging.Resize(source.SubImage(region), width, height, imaging.Linear), image.Point{})
+	return imaging.Paste(canvas, imaging.Resize(source, width, height, imaging.Linear), image.Point{}), scale
+}
 
-	var boxes []Box
-	err := e.detector.run(ctx, buildImageTensor(input.Pix, input.Rect.Size(), detectionNormalization), func(probabilities []float32) {
-		for _, component := range findComponents(probabilities, input.Rect) {
-			if component.pixelCount >= minComponentPixelCount && component.meanProbability >= MinComponentProbability {
-				boxes = append(boxes, fitBox(component.outline).expand(BoxExpansionRatio).scale(1/scale).translate(region.Min))
-			}
-		}
-	})
-	return boxes, err
+// expandCore grows the core of a line, which is all that the model marks, to the whole line.
+// The margin is wider at the ends, where the model often misses most of a character.
+func expandCore(core Box) Box {
+	const endMarginRatio, sideMarginRatio = 2.16, 1.2
+	areaPerPerimeter := core.Width * core.Height / (2 * (core.Width + core.Height))
+	core.Width += 2 * endMarginRatio * areaPerPerimeter
+	core.Height += 2 * sideMarginRatio * areaPerPerimeter
+	return core
 }
 
 func roundUp(value, multiple int) int {

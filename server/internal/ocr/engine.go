@@ -9,6 +9,7 @@ import (
 	"image"
 	"image/draw"
 	"path/filepath"
+	"slices"
 
 	"github.com/disintegration/imaging"
 )
@@ -19,6 +20,9 @@ const (
 
 	// maxImageSide equals the size that the app uploads. Larger photos cost memory and add no accuracy.
 	maxImageSide = 1600
+
+	// A line below minLineConfidence is a pattern, a picture or another script.
+	minLineConfidence = 0.5
 
 	detectionModelFile   = "ch_PP-OCRv4_det_infer.onnx"
 	recognitionModelFile = "ch_PP-OCRv4_rec_infer.onnx"
@@ -31,6 +35,8 @@ type Line struct {
 	// Confidence is the mean probability of the characters, from 0 to 1.
 	Confidence float64
 	Box        Box
+	// StrokeWidth, in pixels, tells bold type from regular type of the same size.
+	StrokeWidth float64
 }
 
 // Engine holds the loaded models. It is safe for concurrent use.
@@ -78,7 +84,14 @@ func (e *Engine) ReadLines(ctx context.Context, photo image.Image) ([]Line, erro
 	if err != nil {
 		return nil, fmt.Errorf("recognize text: %w", err)
 	}
-	return rotateUpright(removeDuplicates(lines)), nil
+	lines, err = e.retryUncertainLines(ctx, source, lines)
+	if err != nil {
+		return nil, fmt.Errorf("recognize uncertain text again: %w", err)
+	}
+	for index, line := range lines {
+		lines[index].StrokeWidth = measureStrokeWidth(source, line.Box)
+	}
+	return rotateUpright(slices.DeleteFunc(lines, func(line Line) bool { return line.Confidence < minLineConfidence })), nil
 }
 
 func convertToRGBA(photo image.Image) *image.RGBA {

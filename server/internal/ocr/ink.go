@@ -2,31 +2,44 @@ package ocr
 
 import (
 	"image"
+	"math"
 	"slices"
 )
 
-var (
-	// MinInkShare is the share of the strongest row's contrast from which a row belongs to the type.
-	MinInkShare = 0.2
-	// InkPadding is the ratio of box height to type height at which recognition works best.
-	InkPadding = 1.5
+const (
+	// inkWindowRatio extends the measured area to the ground around type that fills its box.
+	inkWindowRatio = 1.3
+	// minInkShare is the share of the strongest row's contrast from which a row belongs to the type.
+	minInkShare = 0.2
+	// inkPadding is the ratio of box height to type height at which recognition works best.
+	inkPadding = 1.45
+
+	// The rows of a crop that always cross the type.
+	middleRowStart = cropHeight * 3 / 8
+	middleRowEnd   = cropHeight * 5 / 8
+
+	// These limits keep a box usable where a patterned ground misleads the measurement.
+	minHeightChange = 0.5
+	maxHeightChange = 1.4
 )
 
-// The limits keep the box usable where a patterned ground misleads the measurement.
-const (
-	minHeightChange = 0.5
-	maxHeightChange = 1.2
-)
+func fitHeightsToInk(source *image.RGBA, boxes []Box) {
+	for index, box := range boxes {
+		boxes[index] = fitHeightToInk(source, box)
+	}
+}
 
 // fitHeightToInk centers box on its type and sizes it to that type. Detection makes the boxes of
 // small print too tall, so that they include parts of the adjacent lines and misstate the type size.
 func fitHeightToInk(source *image.RGBA, box Box) Box {
-	contrasts := measureRowContrasts(cropBox(source, box, computeCropWidth(box, 0.5)))
-	middleRows := contrasts[cropHeight/3 : 2*cropHeight/3]
+	window := box
+	window.Height *= inkWindowRatio
+	contrasts := measureRowContrasts(cropBox(source, window, computeCropWidth(box, 0.5)))
+	middleRows := contrasts[middleRowStart:middleRowEnd]
 	peak, floor := slices.Max(middleRows), slices.Min(contrasts)
-	threshold := floor + MinInkShare*(peak-floor)
+	threshold := floor + minInkShare*(peak-floor)
 
-	top := cropHeight/3 + slices.Index(middleRows, peak)
+	top := middleRowStart + slices.Index(middleRows, peak)
 	bottom := top + 1
 	for top > 0 && contrasts[top-1] >= threshold {
 		top--
@@ -34,8 +47,9 @@ func fitHeightToInk(source *image.RGBA, box Box) Box {
 	for bottom < cropHeight && contrasts[bottom] >= threshold {
 		bottom++
 	}
-	box.CenterX, box.CenterY = box.locatePoint(0, box.Height*(float64(top+bottom)/cropHeight-1)/2)
-	box.Height *= min(max(InkPadding*float64(bottom-top)/cropHeight, minHeightChange), maxHeightChange)
+	rowHeight := window.Height / cropHeight
+	box.CenterX, box.CenterY = box.locatePoint(0, rowHeight*float64(top+bottom-cropHeight)/2)
+	box.Height = min(max(inkPadding*rowHeight*float64(bottom-top), minHeightChange*box.Height), maxHeightChange*box.Height)
 	return box
 }
 
@@ -49,4 +63,26 @@ func measureRowContrasts(crop *image.RGBA) []float64 {
 		}
 	}
 	return contrasts
+}
+
+// measureStrokeWidth returns the mean width in pixels of the strokes in box: the amount of ink
+// along its middle rows, divided by the number of strokes that those rows cross.
+func measureStrokeWidth(source *image.RGBA, box Box) float64 {
+	crop := cropBox(source, box, computeCropWidth(box, 1))
+	getBrightness := func(column, row int) float64 {
+		pixel := crop.RGBAAt(column, row)
+		return float64(pixel.R) + float64(pixel.G) + float64(pixel.B)
+	}
+	const groundRow = 3
+	inkSum, edgeSum := 0.0, 0.0
+	for row := middleRowStart; row < middleRowEnd; row++ {
+		previousInk := 0.0
+		for column := range crop.Rect.Dx() {
+			brightness := getBrightness(column, row)
+			// Squaring suppresses the grain of the ground.
+			ink := math.Pow(brightness-(getBrightness(column, groundRow)+getBrightness(column, cropHeight-1-groundRow))/2, 2)
+			inkSum, edgeSum, previousInk = inkSum+ink, edgeSum+math.Abs(ink-previousInk), ink
+		}
+	}
+	return 2 * inkSum / max(edgeSum, 1) * box.Width / float64(crop.Rect.Dx())
 }

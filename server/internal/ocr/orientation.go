@@ -15,13 +15,14 @@ const (
 	uprightConfidence = 0.92
 	// directionProbeCount is the number of boxes that decide the reading direction of all.
 	directionProbeCount = 3
-	minLineConfidence   = 0.5
 )
 
 // recognizeInAnyOrientation reads boxes whose reading direction is unknown. Boxes on the photo's
 // main text axis share one direction; each box across that axis has its own.
 func (e *Engine) recognizeInAnyOrientation(ctx context.Context, source *image.RGBA, boxes []Box) ([]Line, error) {
 	mainAxisBoxes, crossAxisBoxes := partitionByAxis(boxes)
+	fitHeightsToInk(source, mainAxisBoxes)
+	fitHeightsToInk(source, crossAxisBoxes)
 	lines, err := e.recognizeInSharedDirection(ctx, source, mainAxisBoxes)
 	if err != nil {
 		return nil, err
@@ -33,7 +34,7 @@ func (e *Engine) recognizeInAnyOrientation(ctx context.Context, source *image.RG
 	for index := range crossAxisBoxes {
 		lines = append(lines, selectBetterLine(readings[index], readings[len(crossAxisBoxes)+index]))
 	}
-	return slices.DeleteFunc(lines, func(line Line) bool { return line.Confidence < minLineConfidence }), nil
+	return lines, nil
 }
 
 // partitionByAxis takes boxes with angles within ±45° and turns each one along its text.
@@ -103,7 +104,7 @@ func reverseBoxes(boxes []Box) []Box {
 func sumScores(lines []Line) float64 {
 	sum := 0.0
 	for _, line := range lines {
-		sum += max(scoreLine(line), 0)
+		sum += scoreLine(line)
 	}
 	return sum
 }

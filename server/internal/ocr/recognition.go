@@ -3,8 +3,7 @@ package ocr
 import (
 	"context"
 	"image"
-	"strings"
-	"unicode/utf8"
+	"unicode"
 
 	"golang.org/x/sync/errgroup"
 )
@@ -15,11 +14,6 @@ const (
 	maxCropWidth = 1600
 	// timeStepWidth is the number of crop columns for which the model emits one class.
 	timeStepWidth = 8
-
-	// Condensed type has too few time steps per character, so an uncertain line is read again, stretched.
-	minStepsPerCharacter = 2.2
-	certainConfidence    = 0.97
-	condensedTypeStretch = 1.7
 )
 
 var recognitionNormalization = normalization{
@@ -27,54 +21,57 @@ var recognitionNormalization = normalization{
 	deviation: [channelCount]float32{0.5, 0.5, 0.5},
 }
 
+// attempt is one way to read a line: the area to crop and the factor by which the crop is stretched.
+type attempt struct {
+	box     Box
+	stretch float64
+}
+
 // recognizeBoxes returns one line per box, in the same order.
 func (e *Engine) recognizeBoxes(ctx context.Context, source *image.RGBA, boxes []Box) ([]Line, error) {
-	lines := make([]Line, len(boxes))
+	attempts := make([]attempt, len(boxes))
+	for index, box := range boxes {
+		attempts[index] = attempt{box, 1}
+	}
+	return e.runAttempts(ctx, source, attempts)
+}
+
+// runAttempts returns one line per attempt, in the same order.
+func (e *Engine) runAttempts(ctx context.Context, source *image.RGBA, attempts []attempt) ([]Line, error) {
+	lines := make([]Line, len(attempts))
 	group, groupContext := errgroup.WithContext(ctx)
 	group.SetLimit(ThreadsPerImage)
-	for index, box := range boxes {
-		group.Go(func() (err error) {
-			lines[index], err = e.recognizeBox(groupContext, source, box)
-			return err
+	for index, current := range attempts {
+		group.Go(func() error {
+			crop := cropBox(source, current.box, computeCropWidth(current.box, current.stretch))
+			input := buildImageTensor(crop.Pix, crop.Rect.Size(), recognitionNormalization)
+			return e.recognizer.run(groupContext, input, func(probabilities []float32) {
+				text, confidence := e.alphabet.decode(probabilities)
+				lines[index] = Line{Text: text, Confidence: confidence, Box: current.box}
+			})
 		})
 	}
 	return lines, group.Wait()
-}
-
-// recognizeBox reads box, and reads it a second time in another way if the result is uncertain.
-func (e *Engine) recognizeBox(ctx context.Context, source *image.RGBA, box Box) (Line, error) {
-	fittedBox := fitHeightToInk(source, box)
-	line, err := e.recognizeCrop(ctx, source, fittedBox, 1)
-	if err != nil || line.Confidence >= RetryConfidence {
-		return line, err
-	}
-	stretch := 1.0
-	stepCount := float64(computeCropWidth(fittedBox, 1) / timeStepWidth)
-	if stepCount < minStepsPerCharacter*float64(utf8.RuneCountInString(line.Text)) {
-		box, stretch = fittedBox, condensedTypeStretch
-	}
-	secondLine, err := e.recognizeCrop(ctx, source, box, stretch)
-	secondLine.Box = fittedBox
-	return selectBetterLine(line, secondLine), err
 }
 
 func computeCropWidth(box Box, stretch float64) int {
 	return roundUp(min(max(int(stretch*cropHeight*box.Width/box.Height), minCropWidth), maxCropWidth), timeStepWidth)
 }
 
-func (e *Engine) recognizeCrop(ctx context.Context, source *image.RGBA, box Box, stretch float64) (Line, error) {
-	crop := cropBox(source, box, computeCropWidth(box, stretch*BaseStretch))
-	line := Line{Box: box}
-	err := e.recognizer.run(ctx, buildImageTensor(crop.Pix, crop.Rect.Size(), recognitionNormalization), func(probabilities []float32) {
-		line.Text, line.Confidence = e.alphabet.decode(probabilities)
-	})
-	return line, err
-}
-
 // scoreLine compares readings of one box: many confident characters beat few or uncertain ones.
 func scoreLine(line Line) float64 {
-	characterCount := utf8.RuneCountInString(line.Text) - strings.Count(line.Text, " ")
-	return (line.Confidence - 0.5) * float64(characterCount)
+	return max(line.Confidence-minLineConfidence, 0) * float64(countCharacters(line.Text))
+}
+
+// countCharacters counts letters and digits.
+func countCharacters(text string) int {
+	count := 0
+	for _, character := range text {
+		if unicode.IsLetter(character) || unicode.IsDigit(character) {
+			count++
+		}
+	}
+	return count
 }
 
 func selectBetterLine(first, second Line) Line {

@@ -39,19 +39,19 @@ func readLabel(roaster, beanName string, details ...string) readerFunc {
 	return func(context.Context) ([]ocr.Line, error) { return lines, nil }
 }
 
-func createService(t *testing.T, server *apitest.Server, reader readerFunc) *scan.Service {
+func createService(t testing.TB, server *apitest.Server, reader readerFunc) *scan.Service {
 	t.Helper()
 	mediaService, err := media.NewService(server.DB, server.Config.MediaDir)
 	require.NoError(t, err)
 	return scan.NewService(server.DB, mediaService, reader)
 }
 
-func buildRequest(t *testing.T) scan.Request {
+func buildRequest(t testing.TB) scan.Request {
 	t.Helper()
 	return scan.Request{Image: apitest.BuildJPEG(t, 40, 30)}
 }
 
-func scanWithReader(t *testing.T, server *apitest.Server, user *apitest.User, reader readerFunc, barcode string) scan.Result {
+func scanWithReader(t testing.TB, server *apitest.Server, user *apitest.User, reader readerFunc, barcode string) scan.Result {
 	t.Helper()
 	request := buildRequest(t)
 	request.Barcode = barcode
@@ -67,13 +67,13 @@ func buildBagWithBarcode(roaster, beanName, barcode string) api.BagWrite {
 }
 
 // publishBag makes the coffee of bag public through a brew of a new user.
-func publishBag(t *testing.T, server *apitest.Server, bag api.BagWrite) (*apitest.User, api.Brew) {
+func publishBag(t testing.TB, server *apitest.Server, bag api.BagWrite) (*apitest.User, api.Brew) {
 	t.Helper()
 	owner := server.CreateTestUser(t)
 	return owner, owner.CreateBrew(t, owner.PushBag(t, bag).ID, api.VisibilityPublic)
 }
 
-func requireAppError(t *testing.T, err error) *apperror.Error {
+func requireAppError(t testing.TB, err error) *apperror.Error {
 	t.Helper()
 	var appError *apperror.Error
 	require.ErrorAs(t, err, &appError)
