@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { DateTimePicker as IosPicker } from './DateTimePicker';
-import { DateTimePicker as AndroidPicker } from './DateTimePicker.android';
+import { DateTimePicker as IosPicker } from './DateTimePicker.tsx';
+import { DateTimePicker as AndroidPicker } from './DateTimePicker.android.tsx';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

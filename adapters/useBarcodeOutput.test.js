@@ -1,6 +1,6 @@
 import { renderHook } from '@testing-library/react-native';
-import { useBarcodeOutput as useIosOutput } from './useBarcodeOutput';
-import { useBarcodeOutput as useAndroidOutput } from './useBarcodeOutput.android';
+import { useBarcodeOutput as useIosOutput } from './useBarcodeOutput.ts';
+import { useBarcodeOutput as useAndroidOutput } from './useBarcodeOutput.android.ts';
 
 jest.mock('react-native-vision-camera', () => ({
   isScannedCode: object => 'value' in object,
