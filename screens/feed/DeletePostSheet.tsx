@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
 import { useBrewActions } from '../../hooks/useBrewActions';
 import { usePostActions } from '../../hooks/usePostActions';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import type { Post } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 
@@ -26,12 +27,15 @@ export function DeletePostSheet({
 }: DeletePostSheetProps): ReactElement {
   const { deletePost } = usePostActions();
   const { makeBrewPrivate } = useBrewActions();
+  const syncNow = useSyncNow();
   const { runAction } = useOnlineAction();
   const [shouldMakeBrewPrivate, setShouldMakeBrewPrivate] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
     // First, so that a failed deletion cannot leave the brew public.
     if (shouldMakeBrewPrivate && post.brew) {
+      // Until it pulls, this device may lack a brew shared elsewhere, or still hold it as private.
+      await syncNow();
       makeBrewPrivate(post.brew.id);
     }
     await deletePost(post.id);
