@@ -18,6 +18,12 @@ async function getErrorFor(failure: Failure) {
   return requestProfileUpdate(device);
 }
 
+const rejectOnAbort: typeof fetch = input =>
+  new Promise((_resolve, reject) => {
+    const { signal } = input instanceof Request ? input : new Request(input);
+    signal.addEventListener('abort', () => reject(new Error('fetch failed')));
+  });
+
 describe('error texts', () => {
   afterEach(() => jest.useRealTimers());
 
@@ -49,14 +55,13 @@ describe('error texts', () => {
     expect(await requestProfileUpdate(device)).toMatchObject({ code });
   });
 
-  test('a request without a response times out', async () => {
+  test.each<[string, typeof fetch]>([
+    ['rejects without the abort reason', rejectOnAbort],
+    ['never settles', () => new Promise(() => {})],
+  ])('a request times out when fetch %s', async (_behaviour, stalledFetch) => {
     const device = await createTestStore({ user: null });
     jest.useFakeTimers();
-    globalThis.fetch = input =>
-      new Promise((_resolve, reject) => {
-        const { signal } = input instanceof Request ? input : new Request(input);
-        signal.addEventListener('abort', () => reject(signal.reason));
-      });
+    globalThis.fetch = stalledFetch;
 
     const error = requestProfileUpdate(device);
     await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);

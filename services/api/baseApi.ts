@@ -11,15 +11,28 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 
 const fetchJson = fetchBaseQuery({ timeout: REQUEST_TIMEOUT_MS });
 
+/**
+ * Resolves to null after REQUEST_TIMEOUT_MS. The abort by `fetchJson` is not enough on a phone:
+ * Expo's fetch omits the reason, and on iOS never settles a body whose connection dropped early.
+ */
+function raceWithTimeout<Result>(request: () => Result): Promise<Awaited<Result> | null> {
+  let timeoutId: ReturnType<typeof setTimeout>;
+  const timeout = new Promise<null>(resolve => {
+    timeoutId = setTimeout(() => resolve(null), REQUEST_TIMEOUT_MS);
+  });
+  return Promise.race([timeout, request()]).finally(() => clearTimeout(timeoutId));
+}
+
 const sendRequest: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api, options) => {
   const { platform, headers, handleErrorResponse, handleNetworkError } = createRequestContext(api);
   const url = `${platform.config.apiUrl}${args.url}`;
-  const { data, error, meta } = await fetchJson({ ...args, url, headers }, api, options);
+  const result = await raceWithTimeout(() => fetchJson({ ...args, url, headers }, api, options));
+  if (result === null) {
+    return { error: createApiError('timeout', `${api.endpoint} took ${REQUEST_TIMEOUT_MS} ms`) };
+  }
+  const { data, error, meta } = result;
   if (error === undefined) {
     return { data };
-  }
-  if (error.status === 'TIMEOUT_ERROR') {
-    return { error: createApiError('timeout', `${api.endpoint} took ${REQUEST_TIMEOUT_MS} ms`) };
   }
   const response = meta?.response;
   // An error with a 2xx status means that the body was cut off or came from a captive portal.
