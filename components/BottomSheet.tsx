@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
@@ -33,14 +33,15 @@ export function BottomSheet({
     <ReactNativeModal
       isVisible={visible}
       onBackButtonPress={onClose}
-      // onModalHide runs in the commit that removes the native modal, one frame before it is gone.
-      onModalHide={() => requestAnimationFrame(() => onHidden?.())}
+      // onModalHide runs before iOS has dismissed the native modal. Android has no onDismiss.
+      {...(Platform.OS === 'ios' ? { onDismiss: onHidden } : { onModalHide: onHidden })}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={durationsMs.medium}
       animationOutTiming={durationsMs.medium}
       backdropTransitionOutTiming={durationsMs.medium}
       backdropOpacity={0.6}
+      deviceWidth={frame.width}
       deviceHeight={frame.height}
       customBackdrop={
         <Pressable
