@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface FieldErrorProps {
   message?: string | null;
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  useVoiceOverAnnouncement(message);
+
   if (!message) {
     return null;
   }

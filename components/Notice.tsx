@@ -9,6 +9,7 @@ import type { ColorName } from '../theme/colors';
 import { Icon } from './Icon';
 import { TextButton, type LabeledAction } from './TextButton';
 import { Typography } from './Typography';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type NoticeVariant = 'warning' | 'error' | 'success' | 'neutral';
 
@@ -37,6 +38,9 @@ export function Notice({
   className,
 }: NoticeProps): ReactElement {
   const { tone } = variants[variant];
+  const needsResponse = variant === 'error' || action !== undefined;
+  useVoiceOverAnnouncement(needsResponse ? [title, message].filter(Boolean).join('. ') : null);
+
   return (
     <View
       className={clsx(

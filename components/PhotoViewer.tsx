@@ -40,6 +40,7 @@ export function PhotoViewer({ source, label, onClose }: PhotoViewerProps): React
               <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
                 <Image
                   source={source}
+                  accessible
                   alt={label}
                   contentFit="contain"
                   style={StyleSheet.absoluteFill}

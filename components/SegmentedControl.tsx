@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { shadows } from '../theme/layout';
 import { SlidingIndicator } from './SlidingIndicator';
+import { tabListProps } from './tabListProps';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -18,7 +19,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const selectedIndex = options.findIndex(option => option.value === value);
   return (
-    <View role="tablist" className="flex-row rounded-full bg-surface-muted">
+    <View {...tabListProps} className="flex-row rounded-full bg-surface-muted">
       <SlidingIndicator selectedIndex={selectedIndex} itemCount={options.length}>
         <View className="m-1 flex-1 rounded-full bg-surface" style={shadows.raised} />
       </SlidingIndicator>

@@ -11,6 +11,7 @@ import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { SlidingIndicator } from '../components/SlidingIndicator';
+import { tabListProps } from '../components/tabListProps';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
 import { shadows } from '../theme/layout';
@@ -44,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     >
       <TabBarScrim />
       <View className="rounded-full border border-border bg-surface p-1.5" style={shadows.floating}>
-        <View role="tablist" className="flex-row">
+        <View {...tabListProps} className="flex-row">
           <SlidingIndicator selectedIndex={state.index} itemCount={state.routes.length}>
             <View className="flex-1 rounded-full bg-accent" />
           </SlidingIndicator>

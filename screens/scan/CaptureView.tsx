@@ -10,11 +10,14 @@ import { IconButton } from '../../components/IconButton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
+import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
 import type { CameraHandle } from '../../platform/camera';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { CameraScrim } from './CameraScrim';
 import { CaptionedButton } from './CaptionedButton';
 import { ScanLayout } from './ScanLayout';
+
+const BARCODE_FOUND_TEXT = 'Barcode found';
 
 interface CaptureViewProps {
   title: string;
@@ -43,6 +46,7 @@ export function CaptureView({
   const cameraRef = useRef<CameraHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
+  useVoiceOverAnnouncement(hasBarcode ? BARCODE_FOUND_TEXT : null);
 
   async function handleShutterPress(): Promise<void> {
     if (cameraRef.current === null) {
@@ -83,7 +87,7 @@ export function CaptureView({
     >
       <View className="items-center gap-2">
         <View aria-live="polite" className="min-h-7">
-          {hasBarcode && <Badge label="Barcode found" variant="success" icon={ScanBarcode} />}
+          {hasBarcode && <Badge label={BARCODE_FOUND_TEXT} variant="success" icon={ScanBarcode} />}
         </View>
         <Typography variant="bodyStrong" className="text-center">
           Fit the label inside the frame

@@ -5,8 +5,11 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { Photo } from '../../components/Photo';
 import { Spinner } from '../../components/Spinner';
 import { Typography } from '../../components/Typography';
+import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
 import { ScanLayout } from './ScanLayout';
 import { ScanLine } from './ScanLine';
+
+const STATUS_TEXT = 'Reading the label…';
 
 interface RecognitionProgressViewProps {
   title: string;
@@ -21,6 +24,8 @@ export function RecognitionProgressView({
   onCancel,
   onClose,
 }: RecognitionProgressViewProps): ReactElement {
+  useVoiceOverAnnouncement(STATUS_TEXT);
+
   return (
     <ScanLayout
       navigationBar={<NavigationBar title={title} onClose={onClose} />}
@@ -33,7 +38,7 @@ export function RecognitionProgressView({
     >
       <View aria-live="polite" className="mt-9 flex-row items-center justify-center gap-2">
         <Spinner />
-        <Typography variant="bodyStrong">Reading the label…</Typography>
+        <Typography variant="bodyStrong">{STATUS_TEXT}</Typography>
       </View>
       <Button
         label="Cancel"
