@@ -31,8 +31,8 @@ const BOILING_POINT_F = 212;
 
 export interface BrewContext {
   maxRating: number;
-  /** Used for a brew without a readable date. */
-  fallbackBrewedAt: string;
+  /** Called for a brew without a readable date. */
+  getFallbackBrewedAt: () => string;
 }
 
 /** Scales a rating to 5 stars and rounds it to the nearest step. */
@@ -68,12 +68,12 @@ function readTags(reader: FieldReader, value: unknown): string[] {
   return tags;
 }
 
-function readBrewedAt(reader: FieldReader, value: unknown, fallback: string): string {
+function readBrewedAt(reader: FieldReader, value: unknown, getFallback: () => string): string {
   const brewedAt = reader.readField('Date', value, readTimestamp);
   if (brewedAt === null) {
     reader.addAdjustment('filledIn', 'Date set to that of the oldest brew');
   }
-  return brewedAt ?? fallback;
+  return brewedAt ?? getFallback();
 }
 
 /** The user's own text comes first, so that it is the last to be cut. Call after every other field. */
@@ -92,7 +92,7 @@ function composeNotes(reader: FieldReader, source: SourceBrew): string | null {
 /** Always returns a valid, private brew. An invalid value moves to the notes. */
 export function convertBrew(
   source: SourceBrew,
-  { maxRating, fallbackBrewedAt }: BrewContext,
+  { maxRating, getFallbackBrewedAt }: BrewContext,
 ): Converted<BrewFields> {
   const reader = new FieldReader('movedToNotes');
   const method =
@@ -101,7 +101,7 @@ export function convertBrew(
     id: source.id,
     bagId: source.bagId,
     method,
-    brewedAt: readBrewedAt(reader, source.brewedAt, fallbackBrewedAt),
+    brewedAt: readBrewedAt(reader, source.brewedAt, getFallbackBrewedAt),
     doseG: reader.readField('Dose', source.doseG, value => readNumberInRange(value, DOSE_RANGE_G)),
     waterG: reader.readField(getWaterLabel(method), source.waterG, value =>
       readNumberInRange(value, WATER_RANGE_G),

@@ -1,7 +1,7 @@
 import { deduplicateBy } from '../deduplicateBy';
 import type { BagFields, BrewFields } from '../records';
 import { convertBag } from './convertBag';
-import { convertBrew } from './convertBrew';
+import { convertBrew, type BrewContext } from './convertBrew';
 import { ImportError } from './importError';
 import type { Adjustment, SourceBrew, SourceLogbook } from './types';
 import { readTimestamp } from './values';
@@ -46,9 +46,10 @@ export function buildImportPlan(
     throw new ImportError('noRecords');
   }
   const sourceBrews = deduplicateBy(source.brews, brew => brew.id);
-  const context = {
+  let oldestBrewedAt: string | undefined;
+  const context: BrewContext = {
     maxRating: source.maxRating,
-    fallbackBrewedAt: findOldestBrewedAt(sourceBrews, now),
+    getFallbackBrewedAt: () => (oldestBrewedAt ??= findOldestBrewedAt(sourceBrews, now)),
   };
   const brews = sourceBrews
     .filter(({ id }) => !existing.has(id) && !deleted.has(id))

@@ -22,13 +22,14 @@ export function parseBag(bag: Bag): BagRecord {
 
 /** Drops `coffeeId`: the app reads a brew's coffee through its bag. */
 export function parseBrew({ coffeeId: _coffeeId, ...brew }: Brew): BrewRecord {
+  // After a leading spread V8 gives each record its own hidden class, which slows every selector.
   return {
+    serverVisibility: brew.visibility,
+    isVisibilityPending: false,
     ...brew,
     ...SYNCED_FIELDS,
     updatedAt: normalizeTimestamp(brew.updatedAt),
     brewedAt: normalizeTimestamp(brew.brewedAt),
-    serverVisibility: brew.visibility,
-    isVisibilityPending: false,
   };
 }
 
