@@ -15,7 +15,11 @@ const colors = Object.fromEntries(
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: ['./App.tsx', './{components,navigation,screens,dev}/**/*.tsx', '!./**/*.test.tsx'],
+  content: [
+    './App.tsx',
+    './{components,navigation,screens,dev}/**/*.{ts,tsx}',
+    '!./**/*.test.{ts,tsx}',
+  ],
   presets: [require('nativewind/preset')],
   theme: {
     fontSize: fontSizes,

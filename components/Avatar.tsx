@@ -38,7 +38,12 @@ export function Avatar({ name, avatarKey, uri, size = 40 }: AvatarProps): ReactE
         </Typography>
       )}
       {source && (
-        <Image source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          cachePolicy="memory-disk"
+          recyclingKey={source.uri}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

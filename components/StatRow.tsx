@@ -36,7 +36,12 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
               </Typography>
             )}
           </View>
-          <Typography variant="caption" tone="textMuted" className="text-center">
+          <Typography
+            variant="caption"
+            tone="textMuted"
+            maxFontSizeMultiplier={1.5}
+            className="text-center"
+          >
             {label}
           </Typography>
         </View>

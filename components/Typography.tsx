@@ -23,6 +23,10 @@ const variants = {
   overline: { className: 'font-sans-bold text-overline uppercase tracking-[1px]', maxScale: 2 },
 };
 
+// iOS does not scale a fixed line height. If pixel rounding makes the frame slightly too short
+// for it, adjustsFontSizeToFit shrinks the text to 4 points.
+const NATURAL_LINE_HEIGHT_STYLE = { lineHeight: undefined };
+
 interface TypographyProps extends TextProps {
   variant?: keyof typeof variants;
   tone?: ColorName;
@@ -39,7 +43,11 @@ export function Typography({
   return (
     <Text
       className={clsx(variants[variant].className, className)}
-      style={[{ color: colors[tone] }, style]}
+      style={[
+        { color: colors[tone] },
+        textProps.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT_STYLE,
+        style,
+      ]}
       maxFontSizeMultiplier={variants[variant].maxScale}
       {...textProps}
     />

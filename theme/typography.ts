@@ -22,4 +22,5 @@ export const fontSizes = {
   overline: ['11px', '16px'],
   // No line height: it shifts the text of a single-line TextInput on iOS.
   input: '16px',
+  'figure-input': '24px',
 };

@@ -40,7 +40,7 @@ export function CoffeePickerSheet({
         onSelect={bag => closeWithAction(() => onSelect(bag))}
       >
         {(onScan ?? onEnterManually) && (
-          <View className="flex-row gap-2">
+          <View className="flex-row flex-wrap gap-2">
             {onScan && (
               <Button
                 label="Scan a bag"

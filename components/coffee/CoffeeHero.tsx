@@ -16,12 +16,15 @@ interface CoffeeHeroProps {
 /** Pass it as the `hero` of a Screen whose `headerColor` is the coffee's tint. */
 export function CoffeeHero({ coffee, children }: CoffeeHeroProps): ReactElement {
   const tint = useCoffeeTint(coffee);
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <HeroHeader color={tint}>
       <View className="flex-row items-center pb-5 pl-gutter pr-2.5">
         <View className="flex-1 items-start gap-1">{children}</View>
-        <BagArtwork coffee={coffee} height={width * BAG_HEIGHT_TO_WINDOW_WIDTH_RATIO} />
+        <BagArtwork
+          coffee={coffee}
+          height={(width * BAG_HEIGHT_TO_WINDOW_WIDTH_RATIO) / fontScale}
+        />
       </View>
     </HeroHeader>
   );

@@ -24,7 +24,7 @@ export function DecisionButton({
       size="medium"
       loading={isRunning}
       onPress={() => runAction(onDecide, successMessage)}
-      className={variant === 'primary' ? 'min-w-32 flex-1' : 'flex-1'}
+      className="grow"
     />
   );
 }

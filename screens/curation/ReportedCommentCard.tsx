@@ -45,7 +45,7 @@ export function ReportedCommentCard({ comment, reports }: ReportedCommentCardPro
             onPress={() => navigation.navigate('PostDetail', { postId: comment.postId })}
           />
         </View>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <DecisionButton
             label="Dismiss"
             variant="secondary"
@@ -56,7 +56,7 @@ export function ReportedCommentCard({ comment, reports }: ReportedCommentCardPro
             label="Remove"
             size="medium"
             onPress={() => setIsConfirmationVisible(true)}
-            className="flex-1"
+            className="grow"
           />
         </View>
       </View>

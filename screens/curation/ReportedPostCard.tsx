@@ -42,7 +42,7 @@ export function ReportedPostCard({ post, reports }: ReportedPostCardProps): Reac
           onOpenCoffee={coffeeId => navigation.navigate('Coffee', { coffeeId })}
         />
         {hasOpenReports && <ReportReasons reports={reports} />}
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <DecisionButton
             label={isHidden ? 'Restore' : 'Dismiss'}
             variant="secondary"

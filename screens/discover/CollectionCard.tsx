@@ -18,7 +18,8 @@ interface CollectionCardProps {
 }
 
 export function CollectionCard({ collection, onPress }: CollectionCardProps): ReactElement {
-  const width = useWindowDimensions().width * CARD_TO_WINDOW_WIDTH_RATIO;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth * CARD_TO_WINDOW_WIDTH_RATIO;
   return (
     <Touchable onPress={onPress}>
       <View
@@ -35,7 +36,10 @@ export function CollectionCard({ collection, onPress }: CollectionCardProps): Re
             {formatCollectionEnd(collection)}
           </Typography>
         </View>
-        <BagFan coffees={collection.coffees} height={width * FAN_HEIGHT_TO_CARD_WIDTH_RATIO} />
+        <BagFan
+          coffees={collection.coffees}
+          height={(width * FAN_HEIGHT_TO_CARD_WIDTH_RATIO) / fontScale}
+        />
       </View>
     </Touchable>
   );

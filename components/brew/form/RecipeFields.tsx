@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatBestBrew } from '../../../domain/bestBrew';
 import { getWaterLabel } from '../../../domain/brew';
 import {
@@ -26,6 +26,7 @@ interface RecipeFieldsProps {
 
 export function RecipeFields({ control, bestBrew, onEdit }: RecipeFieldsProps): ReactElement {
   const [method, doseG, waterG] = useWatch({ control, name: ['method', 'doseG', 'waterG'] });
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   const ratio = formatFormRatio({ doseG, waterG });
   const bestBrewText = bestBrew ? formatBestBrew(bestBrew) : null;
 
@@ -65,7 +66,7 @@ export function RecipeFields({ control, bestBrew, onEdit }: RecipeFieldsProps): 
           placeholder="Setting"
           returnKeyType="done"
           onChangeText={() => onEdit('grind')}
-          className="min-w-[104px] flex-[4]"
+          className={isTextEnlarged ? 'w-full' : 'min-w-[104px] flex-[4]'}
         />
         <FormTextField
           control={control}
