@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { networkStatus } from './networkStatus';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -16,4 +17,14 @@ test.each([
   networkStatus.subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('the status is read again when the app returns to the foreground', () => {
+  networkStatus.subscribe(jest.fn());
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('background');
+  emitAppState('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
