@@ -1,7 +1,9 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { File } from 'expo-file-system';
 import BootSplash from 'react-native-bootsplash';
 import { resetGenericPassword } from 'react-native-keychain';
+import { getTemporaryFileUri } from './adapters/temporaryFiles';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () =>
@@ -18,6 +20,7 @@ jest.mock('react-native-vision-camera', () => ({}));
 
 beforeAll(() => {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.peaberry.test';
+  new File(getTemporaryFileUri('export.json')).write('{}');
   require('./index');
 });
 
@@ -32,4 +35,8 @@ test('a first launch replaces the splash screen with Sign in', async () => {
 
 test('a first launch clears the token that an earlier installation left in the keychain', async () => {
   await waitFor(() => expect(resetGenericPassword).toHaveBeenCalled());
+});
+
+test('a launch deletes the temporary files of the previous run', () => {
+  expect(new File(getTemporaryFileUri('export.json')).exists).toBe(false);
 });

@@ -12,6 +12,9 @@ jest.mock('react-native-vision-camera', () => ({
   useObjectOutput: jest.fn(),
   usePhotoOutput: () => ({ capturePhotoToFile: async () => ({ filePath: '/tmp/bag 1.jpg' }) }),
 }));
+jest.mock('./temporaryFiles', () => ({
+  moveToTemporaryDirectory: async uri => uri.replace('/tmp/', '/temporary/'),
+}));
 
 function renderCamera({ hasTorch = true, ...props } = {}) {
   useCameraDevice.mockReturnValue({ hasTorch });
@@ -45,11 +48,11 @@ describe('usePermission', () => {
 });
 
 describe('View', () => {
-  test('capturePhoto resolves to a file URI', async () => {
+  test('capturePhoto resolves to the URI of a temporary file', async () => {
     const ref = createRef();
     renderCamera({ ref });
 
-    await expect(ref.current.capturePhoto()).resolves.toBe('file:///tmp/bag%201.jpg');
+    await expect(ref.current.capturePhoto()).resolves.toBe('file:///temporary/bag%201.jpg');
   });
 
   test('the camera pauses while the app is in the background', () => {

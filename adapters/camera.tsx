@@ -10,6 +10,7 @@ import {
 import type { Camera, CameraPermission, CameraViewProps } from '../platform/camera';
 import { appLifecycle } from './appLifecycle';
 import { toFileUri } from './fileUri';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 import { useBarcodeOutput } from './useBarcodeOutput';
 
 function usePermission(): CameraPermission {
@@ -51,7 +52,7 @@ function CameraView({
   useImperativeHandle(ref, () => ({
     capturePhoto: async () => {
       const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
-      return toFileUri(filePath);
+      return moveToTemporaryDirectory(toFileUri(filePath));
     },
   }));
 
@@ -68,6 +69,8 @@ function CameraView({
       torchMode={canSetTorch ? torchMode : undefined}
       // The accelerometer cannot tell the orientation of a phone that is held flat above a bag.
       orientationSource="interface"
+      // Android's default SurfaceView supports neither view layering nor screen transitions.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onStarted={() => setIsSessionRunning(true)}
       onStopped={() => setIsSessionRunning(false)}

@@ -19,6 +19,7 @@ import { tokenStore } from './tokenStore';
 
 export function createNativePlatform(): PlatformServices {
   const crashReporter = startCrashReporter();
+  files.clearTemporaryFiles().catch(crashReporter.reportError);
   return {
     appLifecycle,
     camera,

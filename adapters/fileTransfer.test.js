@@ -4,8 +4,10 @@ import { downloadFile, uploadImage } from './fileTransfer';
 jest.mock('react-native-blob-util', () => ({
   config: jest.fn().mockReturnThis(),
   fetch: jest.fn(),
-  fs: { dirs: { CacheDir: '/cache' } },
   wrap: path => `wrapped:${path}`,
+}));
+jest.mock('./temporaryFiles', () => ({
+  getTemporaryFileUri: fileName => `file:///temporary/${fileName}`,
 }));
 
 const REQUEST = {
@@ -15,7 +17,7 @@ const REQUEST = {
   timeoutMs: 15_000,
 };
 
-function mockResponse(status, headers = {}) {
+function mockResponse(status, headers) {
   BlobUtil.fetch.mockResolvedValue({ info: () => ({ status, headers }), text: () => '{}' });
 }
 
@@ -55,6 +57,12 @@ test('uploadImage resolves for an error status, with lowercase header names', as
   expect(response).toEqual({ status: 429, headers: { 'retry-after': '60' }, body: '{}' });
 });
 
+test('uploadImage accepts a response that arrives without its headers', async () => {
+  mockResponse(200, undefined);
+
+  await expect(uploadImage(REQUEST)).resolves.toEqual({ status: 200, headers: {}, body: '{}' });
+});
+
 test('uploadImage reports a network failure', async () => {
   BlobUtil.fetch.mockRejectedValue(new Error('connection reset'));
 
@@ -87,11 +95,11 @@ test('uploadImage sends nothing when the signal has already aborted', async () =
   expect(BlobUtil.fetch).not.toHaveBeenCalled();
 });
 
-test('downloadFile writes to the cache directory and returns the file URI', async () => {
+test('downloadFile writes to the temporary directory and returns the file URI', async () => {
   mockResponse(200);
 
   const response = await downloadFile({ ...REQUEST, fileName: 'export.json' });
 
-  expect(BlobUtil.config.mock.lastCall[0].path).toBe('/cache/export.json');
-  expect(response).toEqual({ status: 200, uri: 'file:///cache/export.json' });
+  expect(BlobUtil.config.mock.lastCall[0].path).toBe('/temporary/export.json');
+  expect(response).toEqual({ status: 200, uri: 'file:///temporary/export.json' });
 });

@@ -7,7 +7,8 @@ import {
   type UploadRequest,
   type UploadResponse,
 } from '../platform/uploader';
-import { toFilePath, toFileUri } from './fileUri';
+import { toFilePath } from './fileUri';
+import { getTemporaryFileUri } from './temporaryFiles';
 
 function buildFormParts({ imageUri, fields = {} }: UploadRequest): Record<string, string>[] {
   const imagePart = {
@@ -45,7 +46,8 @@ export async function uploadImage(request: UploadRequest): Promise<UploadRespons
 
   try {
     const response = await task;
-    const { status, headers } = response.info();
+    // iOS omits the headers when the response overtakes the event that carries them.
+    const { status, headers = {} } = response.info();
     return { status, headers: lowercaseHeaderNames(headers), body: await response.text() };
   } catch (cause) {
     throw new UploadError(failureReason, { cause });
@@ -57,8 +59,8 @@ export async function uploadImage(request: UploadRequest): Promise<UploadRespons
 
 export async function downloadFile(request: DownloadRequest): Promise<DownloadResponse> {
   const { url, headers, fileName, timeoutMs } = request;
-  // On Android the share sheet's file provider exposes no other private directory.
-  const path = `${BlobUtil.fs.dirs.CacheDir}/${fileName}`;
+  const uri = getTemporaryFileUri(fileName);
+  const path = toFilePath(uri);
   const response = await BlobUtil.config({ path, timeout: timeoutMs }).fetch('GET', url, headers);
-  return { status: response.info().status, uri: toFileUri(path) };
+  return { status: response.info().status, uri };
 }

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as createUuid } from 'uuid';
 import type { Files } from '../platform/files';
 import { downloadFile } from './fileTransfer';
+import { clearTemporaryFiles } from './temporaryFiles';
 
 // The system may empty the cache directory at any time, but never the document directory.
 function getPhotoDirectory(): Directory {
@@ -31,4 +32,5 @@ export const files: Files = {
   downloadFile,
   readBytes: uri => new File(uri).bytes(),
   deleteTemporaryFile: async uri => deleteIfExists(new File(uri)),
+  clearTemporaryFiles,
 };

@@ -6,10 +6,16 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 jest.mock('./files', () => ({ getFileSizeBytes: () => 250_000 }));
+jest.mock('./temporaryFiles', () => ({
+  moveToTemporaryDirectory: async uri => uri.replace('/tmp/', '/temporary/'),
+}));
 
 // The saved file's name records the options that it was saved with.
 function createContext(size) {
-  const saveAsync = async ({ compress, format }) => ({ ...size, uri: `${compress}.${format}` });
+  const saveAsync = async ({ compress, format }) => ({
+    ...size,
+    uri: `/tmp/${compress}.${format}`,
+  });
   return {
     resize: createContext,
     renderAsync: async () => ({ ...size, saveAsync, release: jest.fn() }),
@@ -22,5 +28,10 @@ test('resizePhoto saves a 12-megapixel photo as a 1,600 px JPEG of quality 0.7',
 
   const photo = await imageResizer.resizePhoto('file:///tmp/photo.heic');
 
-  expect(photo).toEqual({ uri: '0.7.jpeg', width: 1200, height: 1600, sizeBytes: 250_000 });
+  expect(photo).toEqual({
+    uri: '/temporary/0.7.jpeg',
+    width: 1200,
+    height: 1600,
+    sizeBytes: 250_000,
+  });
 });

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { fitPhotoSize, PHOTO_JPEG_QUALITY, type ImageResizer } from '../platform/imageResizer';
 import { getFileSizeBytes } from './files';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 export const imageResizer: ImageResizer = {
   resizePhoto: async sourceUri => {
@@ -8,12 +9,17 @@ export const imageResizer: ImageResizer = {
     // The first render decodes the file (HEIC included) and applies its EXIF orientation.
     const original = await context.renderAsync();
     const resized = await context.resize(fitPhotoSize(original)).renderAsync();
-    const { uri, width, height } = await resized.saveAsync({
+    const {
+      uri: savedUri,
+      width,
+      height,
+    } = await resized.saveAsync({
       format: SaveFormat.JPEG,
       compress: PHOTO_JPEG_QUALITY,
     });
     // A decoded photo holds tens of megabytes until it is released or garbage collected.
     [original, resized, context].forEach(nativeObject => nativeObject.release());
+    const uri = await moveToTemporaryDirectory(savedUri);
     return { uri, width, height, sizeBytes: getFileSizeBytes(uri) };
   },
 };

@@ -1,5 +1,6 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker } from '../platform/photoPicker';
+import { moveToTemporaryDirectory } from './temporaryFiles';
 
 export const photoPicker: PhotoPicker = {
   pickPhoto: async () => {
@@ -15,6 +16,6 @@ export const photoPicker: PhotoPicker = {
     if (uri === undefined) {
       throw new Error(`launchImageLibrary returned no photo, errorCode ${errorCode}`);
     }
-    return uri;
+    return moveToTemporaryDirectory(uri);
   },
 };

@@ -26,4 +26,6 @@ export interface Files {
   readBytes: (uri: string) => Promise<Uint8Array>;
   /** Deletes a downloaded file or a picked document's copy. A missing file is not an error. */
   deleteTemporaryFile: (uri: string) => Promise<void>;
+  /** Deletes every download and every photo that was not persisted. Each launch does so too. */
+  clearTemporaryFiles: () => Promise<void>;
 }

@@ -37,5 +37,7 @@ export async function loadFiles(): Promise<Files> {
       return new Uint8Array(await blob.arrayBuffer());
     },
     deleteTemporaryFile: async uri => URL.revokeObjectURL(uri),
+    // The browser releases object URLs when the page closes.
+    clearTemporaryFiles: async () => {},
   };
 }

@@ -39,6 +39,7 @@ export function createHeadlessPlatform(apiUrl: string): HeadlessPlatform {
       downloadFile: throwUnavailable,
       readBytes: throwUnavailable,
       deleteTemporaryFile: throwUnavailable,
+      clearTemporaryFiles: async () => {},
     },
     haptics: { playEffect: throwUnavailable },
     imageCache: { clear: async () => {} },

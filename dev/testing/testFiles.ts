@@ -35,5 +35,6 @@ export function createTestFiles(): TestFiles {
       return content;
     }),
     deleteTemporaryFile: jest.fn(async uri => void contentByUri.delete(uri)),
+    clearTemporaryFiles: jest.fn(async () => contentByUri.clear()),
   };
 }
