@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type RefreshControlProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -25,6 +25,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false when `children` scroll themselves. They then get no padding. */
   scrollable?: boolean;
+  /** Applies only while `scrollable`. */
+  refreshControl?: ReactElement<RefreshControlProps>;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function Screen({
   hero,
   footer,
   scrollable = true,
+  refreshControl,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -70,6 +73,7 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             contentContainerStyle={{ flexGrow: 1 }}
+            refreshControl={refreshControl}
           >
             {hero}
             <View

@@ -10,7 +10,7 @@ import type {
   RoasterDetail,
   SearchSegment,
 } from '../services/api/generated';
-import { toRemoteData, type RemoteData } from './remoteData';
+import { toRemoteData, type RefreshableData, type RemoteData } from './remoteData';
 import { useToday } from './useToday';
 
 const MIN_QUERY_LENGTH = 2;
@@ -21,20 +21,23 @@ const REVALIDATE = { refetchOnMountOrArgChange: true };
 const { getCoffee, getCollection, getDiscover, getRoaster } = discoveryApi.endpoints;
 
 /** Trending coffees and the collections that are current on the device's date. */
-export function useDiscoveryLists(): RemoteData<Discovery> {
+export function useDiscoveryLists(): RefreshableData<Discovery> {
   const localDate = toCalendarDate(useToday());
   return toRemoteData(getDiscover.useQuery({ localDate }, REVALIDATE));
 }
 
-/** Returns null while `text` is too short to search for. */
-export function useDiscoverySearch(
-  text: string,
-  segment: SearchSegment,
-): RemoteData<Discovery> | null {
+export function isSearchQuery(text: string): boolean {
+  return countCodePoints(text) >= MIN_QUERY_LENGTH;
+}
+
+/** The previous query's results stay until those of `text` arrive. */
+export function useDiscoverySearch(text: string, segment: SearchSegment): RemoteData<Discovery> {
   const [query] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
-  const hasQuery = countCodePoints(query) >= MIN_QUERY_LENGTH;
-  const search = getDiscover.useQuery(hasQuery ? { query, segment } : skipToken, REVALIDATE);
-  return countCodePoints(text) >= MIN_QUERY_LENGTH ? toRemoteData(search) : null;
+  const search = getDiscover.useQuery(
+    isSearchQuery(query) ? { query, segment } : skipToken,
+    REVALIDATE,
+  );
+  return toRemoteData(search.isFetching ? { ...search, currentData: search.data } : search);
 }
 
 export function useCoffeeDetail(id: string): RemoteData<CoffeeDetail> {

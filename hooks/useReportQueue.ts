@@ -1,17 +1,11 @@
 import { curationApi } from '../services/api/curationApi';
 import type { ReportQueue } from '../services/api/generated';
-import { toRemoteData, type RemoteData } from './remoteData';
+import { toRemoteData, type RefreshableData } from './remoteData';
 
 const { dismissCommentReports, getReportQueue, hidePost, restorePost } = curationApi.endpoints;
 
-interface RemoteReportQueue extends RemoteData<ReportQueue> {
-  /** Rejects with an ApiError. */
-  refresh: () => Promise<unknown>;
-}
-
-export function useReportQueue(): RemoteReportQueue {
-  const query = getReportQueue.useQuery(undefined, { refetchOnMountOrArgChange: true });
-  return { ...toRemoteData(query), refresh: () => query.refetch().unwrap() };
+export function useReportQueue(): RefreshableData<ReportQueue> {
+  return toRemoteData(getReportQueue.useQuery(undefined, { refetchOnMountOrArgChange: true }));
 }
 
 /** Each action resolves the item's open reports, or rejects with an ApiError. */

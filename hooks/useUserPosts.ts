@@ -1,16 +1,16 @@
 import { postApi } from '../services/api/postApi';
 import { toPaging, type Paging } from './pagedData';
-import { toRemoteData, type RemoteData } from './remoteData';
+import { toRemoteData, type RefreshableData } from './remoteData';
 import { useReadablePostIds } from './useReadablePostIds';
 
 /** Returns the ids of a user's posts, newest first. */
-export function useUserPosts(userId: string): RemoteData<string[]> & Paging {
+export function useUserPosts(userId: string): RefreshableData<string[]> & Paging {
   const query = postApi.endpoints.getUserPostPages.useInfiniteQuery(userId, {
     refetchOnMountOrArgChange: true,
     // A refetch drops the later pages, and with them the reader's scroll position.
     refetchOnFocus: false,
   });
-  const { data, error, retry } = toRemoteData(query);
+  const { data, ...request } = toRemoteData(query);
   const postIds = useReadablePostIds(data?.pages.flatMap(page => page.posts));
-  return { ...toPaging(query), data: data && postIds, error, retry };
+  return { ...toPaging(query), ...request, data: data && postIds };
 }

@@ -8,7 +8,7 @@ import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { CollectionCoffee } from '../../domain/collectionForm';
-import { useDiscoveryLists, useDiscoverySearch } from '../../hooks/useDiscovery';
+import { isSearchQuery, useDiscoveryLists, useDiscoverySearch } from '../../hooks/useDiscovery';
 import { QueryErrorView } from '../QueryErrorView';
 
 const SUGGESTION_COUNT = 5;
@@ -27,9 +27,10 @@ export function CoffeeSearchResults({
   canAdd,
   onToggle,
 }: CoffeeSearchResultsProps): ReactElement {
+  const isSearching = isSearchQuery(query);
   const search = useDiscoverySearch(query, 'coffees');
   const lists = useDiscoveryLists();
-  const { data, error, retry } = search ?? lists;
+  const { data, error, retry } = isSearching ? search : lists;
 
   if (data === undefined) {
     return error ? (
@@ -38,20 +39,20 @@ export function CoffeeSearchResults({
       <CoffeeListSkeleton rowCount={3} />
     );
   }
-  const coffees = search ? data.coffees : data.trending.slice(0, SUGGESTION_COUNT);
+  const coffees = isSearching ? data.coffees : data.trending.slice(0, SUGGESTION_COUNT);
   if (coffees.length === 0) {
     return (
       <EmptyView
         compact
         icon={Search}
-        title={search ? 'No one has logged that yet' : 'Search for a coffee'}
+        title={isSearching ? 'No one has logged that yet' : 'Search for a coffee'}
         message="A collection lists coffees that people have logged publicly."
       />
     );
   }
   return (
     <>
-      {search === null && <SectionTitle title="Trending now" />}
+      {!isSearching && <SectionTitle title="Trending now" />}
       {coffees.map(({ id, roasterName, beanName }) => {
         const coffee = { id, roasterName, beanName };
         const isSelected = selectedIds.includes(id);

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 import { EmptyView } from '../../components/EmptyView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useListContentStyle } from '../../components/useListContentStyle';
-import { useRefreshControl } from '../../components/useRefreshControl';
 import { countOpenItems } from '../../domain/post';
 import type { ReportQueue } from '../../services/api/generated';
-import { useOnlineAction } from '../useOnlineAction';
+import { usePullToRefresh } from '../usePullToRefresh';
 import { ReportedCommentCard } from './ReportedCommentCard';
 import { ReportedPostCard } from './ReportedPostCard';
 
@@ -41,8 +40,7 @@ interface ReportListProps {
 
 export function ReportList({ queue, onRefresh }: ReportListProps): ReactElement {
   const contentStyle = useListContentStyle();
-  const { isRunning, runAction } = useOnlineAction();
-  const refreshControl = useRefreshControl(isRunning, () => runAction(onRefresh));
+  const refreshControl = usePullToRefresh(onRefresh);
   const hasHiddenPosts = queue.hiddenPosts.length > 0;
 
   return (

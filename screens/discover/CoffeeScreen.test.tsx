@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
 import { buildBag, buildBrew } from '../../dev/testing/builders';
 import { buildRatedCoffee } from '../../dev/testing/catalogBuilders';
 import { createTestPlatform } from '../../dev/testing/createTestPlatform';
 import { renderApp } from '../../dev/testing/renderApp';
+import { brewUpdated } from '../../store/records/actions';
 
 const coffee = {
   ...buildRatedCoffee(),
@@ -28,6 +29,19 @@ test('the histogram names the most frequent rating', async () => {
   await renderApp({ api: createCoffeeApi(), route });
 
   expect(await screen.findByRole('img', { name: 'Most often rated 4.5 out of 5' })).toBeVisible();
+});
+
+test("the figures update when the viewer's brew becomes private", async () => {
+  const brew = buildBrew({ visibility: 'public' });
+  const { api, store } = await renderApp({ api: createCoffeeApi(), brews: [brew], route });
+  await screen.findByText('41 public brews');
+  api.setResponse('GET /coffees/:id', { ...coffee, publicBrewCount: 40 });
+
+  await act(async () =>
+    store.dispatch(brewUpdated({ id: brew.id, changes: { visibility: 'private' } })),
+  );
+
+  expect(await screen.findByText('40 public brews')).toBeVisible();
 });
 
 test("the viewer's best brew opens from the page", async () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
 import { buildCoffee, buildDiscovery, buildRatedCoffee } from '../../dev/testing/catalogBuilders';
 import { createTestPlatform } from '../../dev/testing/createTestPlatform';
@@ -58,6 +59,37 @@ test('reserved characters in a query reach the server as text', async () => {
   await screen.findByText('Gatomboya AA');
 
   expect(listSearches(api)).toEqual([{ query: '100% "a&b"_☕', segment: 'coffees' }]);
+});
+
+test('a query that starts with @ searches the users', async () => {
+  const { user } = await renderApp({ api: createDiscoveryApi(), route });
+
+  await user.paste(screen.getByRole('searchbox'), '@maya');
+
+  expect(screen.getByRole('tab', { name: 'Users' })).toBeSelected();
+});
+
+test('the results stay while the next query loads', async () => {
+  const api = createDiscoveryApi(buildDiscovery({ coffees: [buildRatedCoffee()] }));
+  const { user } = await renderApp({ api, route });
+  await user.paste(screen.getByRole('searchbox'), 'gato');
+  await screen.findByText('Gatomboya AA');
+  api.holdResponses('GET /discover');
+
+  await user.paste(screen.getByRole('searchbox'), 'gatom');
+  await waitFor(() => expect(listSearches(api)).toHaveLength(2));
+
+  expect(screen.getByText('Gatomboya AA')).toBeVisible();
+});
+
+test('pull to refresh reloads the lists', async () => {
+  const { api } = await renderApp({ api: createDiscoveryApi(), route });
+  await screen.findByText('Trending beans');
+  api.setResponse('GET /discover', buildDiscovery());
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Nothing is trending yet')).toBeVisible();
 });
 
 test('See all lists the trending coffees after the first three', async () => {

@@ -5,8 +5,9 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import { useDiscoverySearch } from '../../hooks/useDiscovery';
+import { isSearchQuery, useDiscoveryLists } from '../../hooks/useDiscovery';
 import type { SearchSegment } from '../../services/api/generated';
+import { usePullToRefresh } from '../usePullToRefresh';
 import { DiscoveryLists } from './DiscoveryLists';
 import { SearchResults } from './SearchResults';
 
@@ -19,7 +20,16 @@ const SEGMENT_OPTIONS: { value: SearchSegment; label: string }[] = [
 export function DiscoverScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [segment, setSegment] = useState<SearchSegment>('coffees');
-  const search = useDiscoverySearch(query, segment);
+  const isSearching = isSearchQuery(query);
+  const lists = useDiscoveryLists();
+  const refreshControl = usePullToRefresh(lists.refresh);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    if (nextQuery.trimStart().startsWith('@')) {
+      setSegment('users');
+    }
+  }
 
   const header = (
     <>
@@ -27,7 +37,7 @@ export function DiscoverScreen(): ReactElement {
       <View className="gap-2 px-gutter pb-3">
         <SearchField
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           placeholder="Roasters, coffees or people"
           maxLength={MAX_NAME_LENGTH}
         />
@@ -36,8 +46,13 @@ export function DiscoverScreen(): ReactElement {
     </>
   );
   return (
-    <Screen header={header}>
-      {search ? <SearchResults search={search} segment={segment} /> : <DiscoveryLists />}
+    <Screen header={header} refreshControl={isSearching ? undefined : refreshControl}>
+      {/* The key drops the results of the previous segment. */}
+      {isSearching ? (
+        <SearchResults key={segment} query={query} segment={segment} />
+      ) : (
+        <DiscoveryLists lists={lists} />
+      )}
     </Screen>
   );
 }

@@ -7,16 +7,21 @@ import { BagFan } from '../../components/coffee/BagFan';
 import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useDiscoveryLists } from '../../hooks/useDiscovery';
+import type { RemoteData } from '../../hooks/remoteData';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
+import type { Discovery } from '../../services/api/generated';
 import { QueryErrorView } from '../QueryErrorView';
 import { StaleDataNotice } from '../StaleDataNotice';
 import { CollectionCard } from './CollectionCard';
 import { TrendingSection } from './TrendingSection';
 
-export function DiscoveryLists(): ReactElement {
+interface DiscoveryListsProps {
+  lists: RemoteData<Discovery>;
+}
+
+export function DiscoveryLists({ lists }: DiscoveryListsProps): ReactElement {
   const navigation = useNavigation();
-  const { data, error, retry } = useDiscoveryLists();
+  const { data, error, retry } = lists;
   useRefocusEffect(retry);
 
   if (data === undefined) {

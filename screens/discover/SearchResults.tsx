@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { DividedList } from '../../components/DividedList';
 import { formatCount } from '../../domain/text';
-import type { RemoteData } from '../../hooks/remoteData';
-import type { Discovery, SearchSegment } from '../../services/api/generated';
+import { useDiscoverySearch } from '../../hooks/useDiscovery';
+import type { SearchSegment } from '../../services/api/generated';
 import { QueryErrorView } from '../QueryErrorView';
 import { CatalogCoffeeRow } from './CatalogCoffeeRow';
 import { NoSearchResults } from './NoSearchResults';
 import { SearchResultRow } from './SearchResultRow';
 
 interface SearchResultsProps {
-  search: RemoteData<Discovery>;
+  query: string;
   segment: SearchSegment;
 }
 
-export function SearchResults({ search, segment }: SearchResultsProps): ReactElement {
+export function SearchResults({ query, segment }: SearchResultsProps): ReactElement {
   const navigation = useNavigation();
-  const { data, error, retry } = search;
+  const { data, error, retry } = useDiscoverySearch(query, segment);
   if (data === undefined) {
     return error ? <QueryErrorView error={error} onRetry={retry} /> : <CoffeeListSkeleton />;
   }

@@ -9,12 +9,11 @@ import { CommentListSkeleton } from '../../components/post/CommentListSkeleton';
 import { CommentRow } from '../../components/post/CommentRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useListContentStyle } from '../../components/useListContentStyle';
-import { useRefreshControl } from '../../components/useRefreshControl';
 import { formatCount } from '../../domain/text';
 import { useComments } from '../../hooks/useComments';
 import type { Comment, Post } from '../../services/api/generated';
 import { QueryErrorView } from '../QueryErrorView';
-import { useOnlineAction } from '../useOnlineAction';
+import { usePullToRefresh } from '../usePullToRefresh';
 import { CommentMenu } from './CommentMenu';
 import { useMenuTarget } from './useMenuTarget';
 
@@ -29,8 +28,7 @@ export function CommentList({ post, header, ref }: CommentListProps): ReactEleme
   const navigation = useNavigation();
   const comments = useComments(post.id);
   const menu = useMenuTarget<Comment>();
-  const { isRunning, runAction } = useOnlineAction();
-  const refreshControl = useRefreshControl(isRunning, () => runAction(comments.refresh));
+  const refreshControl = usePullToRefresh(comments.refresh);
   const contentStyle = useListContentStyle();
 
   function renderPlaceholder(): ReactElement {

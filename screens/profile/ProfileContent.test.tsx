@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
 import { addPostRoutes } from '../../dev/api/postRoutes';
 import { buildPost, buildPublicBrew, buildUserSummary } from '../../dev/testing/postBuilders';
@@ -30,6 +30,16 @@ test("the Posts segment lists the user's posts", async () => {
   await user.press(await screen.findByRole('tab', { name: 'Posts' }));
 
   expect(await screen.findByText('Just landed.')).toBeVisible();
+});
+
+test('pull to refresh loads a new brew', async () => {
+  const { api } = await renderApp({ api: createProfileApi([]), route });
+  await screen.findByText('No public brews');
+  api.setResponse('GET /users/:id/brews', { brews: [buildPublicBrew()], nextCursor: null });
+
+  await act(async () => screen.getByTestId('profile-list').props.refreshControl.props.onRefresh());
+
+  expect(await screen.findByRole('button', { name: /Gatomboya AA/ })).toBeVisible();
 });
 
 test('a failed brew list does not look empty', async () => {

@@ -11,6 +11,7 @@ import type { PublicBrew } from '../../services/api/generated';
 import { PostListItem } from '../feed/PostListItem';
 import { QueryErrorView } from '../QueryErrorView';
 import { StaleDataNotice } from '../StaleDataNotice';
+import { usePullToRefresh } from '../usePullToRefresh';
 import { ProfileHeader } from './ProfileHeader';
 import { ProfileListFallback, type ProfileSegment } from './ProfileListFallback';
 import { ProfileSkeleton } from './ProfileSkeleton';
@@ -41,12 +42,14 @@ export function ProfileContent({ userId, isOwnProfile }: ProfileContentProps): R
   const profile = useUserProfile(userId);
   const brews = useUserBrews(userId);
   const posts = useUserPosts(userId);
+  const queries = [profile, brews, posts];
+  const refreshControl = usePullToRefresh(() => Promise.all(queries.map(query => query.refresh())));
   const contentStyle = useListContentStyle();
   const [segment, setSegment] = useState<ProfileSegment>('brews');
   const [sheet, setSheet] = useState<{ brew: PublicBrew; visible: boolean } | null>(null);
 
   function refetchProfile(): void {
-    [profile, brews, posts].forEach(query => query.retry());
+    queries.forEach(query => query.retry());
   }
   useRefocusEffect(refetchProfile);
 
@@ -75,6 +78,7 @@ export function ProfileContent({ userId, isOwnProfile }: ProfileContentProps): R
   return (
     <>
       <FlashList<ProfileRow>
+        testID="profile-list"
         data={segment === 'brews' ? splitIntoRows(brews.data ?? []) : (posts.data ?? [])}
         getItemType={row => typeof row}
         renderItem={({ item }) => <View className="pb-3">{renderRow(item)}</View>}
@@ -89,6 +93,7 @@ export function ProfileContent({ userId, isOwnProfile }: ProfileContentProps): R
           <ProfileListFallback segment={segment} query={list} isOwnProfile={isOwnProfile} />
         }
         ListFooterComponent={<PagedListFooter {...list.nextPage} />}
+        refreshControl={refreshControl}
         onEndReached={list.loadNextPage}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}

@@ -62,6 +62,13 @@ function assertBatchAnswered({ batch, response }: SyncExchange): void {
   }
 }
 
+function hasPublicBrewChange({ brews, tombstones }: SyncBatch): boolean {
+  return (
+    brews.some(brew => brew.visibility === 'public' || brew.serverVisibility === 'public') ||
+    tombstones.some(tombstone => tombstone.isStillPublic)
+  );
+}
+
 /** Pushes and pulls until neither side has changes left. */
 function* exchangeBatches(): SagaIterator {
   let batch: SyncBatch = yield select(selectNextBatch);
@@ -70,6 +77,9 @@ function* exchangeBatches(): SagaIterator {
     response = yield putResolve(sendBatch(batch));
     assertBatchAnswered({ batch, response });
     yield putResolve(syncResponseReceived({ batch, response }));
+    if (hasPublicBrewChange(batch)) {
+      yield put(generatedApi.util.invalidateTags(['Discovery', 'Profile']));
+    }
     batch = yield select(selectNextBatch);
   } while (response.hasMore || !isBatchEmpty(batch));
 }
