@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { clampToRange, RATING_RANGE, RATING_STEP } from '../domain/limits';
 import { usePlatform } from '../platform/PlatformProvider';
 import { STAR_POSITIONS, StarGlyph } from './StarGlyph';
 import { formatStarLabel } from './StarRating';
 
-const HALF_STAR = 0.5;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface StarRatingInputProps {
@@ -24,11 +24,13 @@ export function StarRatingInput({
 
   function selectRating(rating: number): void {
     haptics.playEffect('selection');
-    onChange(Math.min(Math.max(rating, HALF_STAR), STAR_POSITIONS.length));
+    onChange(clampToRange(rating, RATING_RANGE));
   }
 
   function adjustRating({ nativeEvent }: AccessibilityActionEvent): void {
-    selectRating(currentRating + (nativeEvent.actionName === 'increment' ? HALF_STAR : -HALF_STAR));
+    selectRating(
+      currentRating + (nativeEvent.actionName === 'increment' ? RATING_STEP : -RATING_STEP),
+    );
   }
 
   return (
@@ -50,7 +52,7 @@ export function StarRatingInput({
         >
           <StarGlyph position={position} rating={currentRating} size={size} />
           <View className="absolute inset-0 flex-row overflow-hidden rounded-full">
-            {[position - HALF_STAR, position].map(rating => (
+            {[position - RATING_STEP, position].map(rating => (
               <Pressable
                 key={rating}
                 testID={`rating-${rating}`}

@@ -15,7 +15,6 @@ import {
   WATER_RANGE_G,
 } from './limits';
 import { formatRatio } from './ratio';
-import type { BrewFields } from './records';
 
 /** The fields that choosing a bag or a method fills. */
 export const DEFAULTED_FIELDS = ['method', 'doseG', 'waterG', 'grind', 'tempC'] as const;
@@ -85,13 +84,6 @@ export const brewFormSchema = brewFormValuesSchema.extend({
 });
 
 export type BrewFormOutput = z.output<typeof brewFormSchema>;
-
-export type PhotoFields = Pick<BrewFields, 'photoKey' | 'localPhoto'>;
-
-/** Returns the record fields for a photo that is not uploaded yet, or for no photo. */
-export function buildPhotoFields(fileName: string | null): PhotoFields {
-  return { photoKey: null, localPhoto: fileName === null ? null : { fileName, mediaKey: null } };
-}
 
 const weightsSchema = brewFormSchema.pick({ doseG: true, waterG: true });
 

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { Collection } from '../services/api/generated';
 import type { CoffeeFields } from './bag';
 import { formatDate, parseCalendarDate } from './dates';

@@ -1,6 +1,7 @@
 import type { RatedCoffee, ScanResult } from '../services/api/generated';
 import { buildBagFields, buildCoffeeKey, findOpenBag, type CoffeeFields } from './bag';
 import type { BagDetails } from './bagForm';
+import { deduplicateBy } from './deduplicateBy';
 import { searchBags } from './logbookSearch';
 import { buildNameKey } from './names';
 import type { BagRecord } from './records';
@@ -18,11 +19,6 @@ export interface MatchQuery {
   roasterName: string;
   beanName: string;
   barcode: string | null;
-}
-
-function deduplicateBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
-  const keys = items.map(getKey);
-  return items.filter((item, index) => keys.indexOf(getKey(item)) === index);
 }
 
 function listMatchingBags(bags: readonly BagRecord[], query: MatchQuery): BagRecord[] {

@@ -1,4 +1,4 @@
-import { addMonths } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { Collection } from '../services/api/generated';

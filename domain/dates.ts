@@ -1,4 +1,7 @@
-import { differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 import { daysInWeek } from 'date-fns/constants';
 
 /** Returns the local calendar date of `date` as `YYYY-MM-DD`. */

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import { formatDay } from './dates';
 import type { BrewRecord } from './records';
 

@@ -3,7 +3,7 @@ import type { Bag, Brew, ErrorCode, FieldError, Visibility } from '../services/a
 export type RecordKind = 'bag' | 'brew';
 
 /** `local` means that the server has not acknowledged the latest change. */
-export type SyncState = 'local' | 'synced';
+type SyncState = 'local' | 'synced';
 
 export interface Rejection {
   code: ErrorCode;
@@ -19,15 +19,15 @@ export interface LocalPhoto {
   rejection?: Rejection;
 }
 
-interface EditableFields {
-  id: string;
+export interface PhotoFields {
   /** The photo that the server holds. `localPhoto` replaces it once uploaded. */
   photoKey: string | null;
   localPhoto: LocalPhoto | null;
 }
 
 /** The fields that bags and brews share. Timestamps use the `toISOString` format. */
-export interface LogbookRecord extends EditableFields {
+export interface LogbookRecord extends PhotoFields {
+  id: string;
   /** The server version that this record is based on, or 0 before the first acknowledgement. */
   version: number;
   updatedAt: string;
@@ -38,9 +38,9 @@ export interface LogbookRecord extends EditableFields {
 
 type ServerManagedField = 'version' | 'updatedAt' | 'coffeeId';
 
-export type BagFields = Omit<Bag, ServerManagedField> & EditableFields;
+export type BagFields = Omit<Bag, ServerManagedField> & PhotoFields;
 
-export type BrewFields = Omit<Brew, ServerManagedField> & EditableFields;
+export type BrewFields = Omit<Brew, ServerManagedField> & PhotoFields;
 
 export interface BagRecord extends BagFields, LogbookRecord {
   /** Null until the server has linked the bag to a coffee. */
@@ -61,6 +61,15 @@ export interface Tombstone {
   syncState: SyncState;
   /** True until the server acknowledges the deletion of a public brew. */
   isStillPublic: boolean;
+}
+
+/** Returns the record fields for a photo that is not uploaded yet, or for no photo. */
+export function buildPhotoFields(fileName: string | null): PhotoFields {
+  return { photoKey: null, localPhoto: fileName === null ? null : { fileName, mediaKey: null } };
+}
+
+export function hasPhoto(record: PhotoFields): boolean {
+  return record.photoKey !== null || record.localPhoto !== null;
 }
 
 /** Whether the record or its photo exists only on this device. */

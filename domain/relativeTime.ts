@@ -1,4 +1,7 @@
-import { differenceInHours, differenceInMinutes, differenceInYears, format } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { format } from 'date-fns/format';
 import { daysInWeek } from 'date-fns/constants';
 import { formatDate } from './dates';
 

@@ -2,22 +2,16 @@ import { accountApi } from '../services/api/accountApi';
 import type { PasswordUpdate, UserUpdate } from '../services/api/generated';
 
 interface AccountUpdates {
-  updateUser: (userUpdate: UserUpdate) => Promise<void>;
-  isUpdatingUser: boolean;
-  setPassword: (passwordUpdate: PasswordUpdate) => Promise<void>;
+  updateUser: (userUpdate: UserUpdate) => Promise<unknown>;
+  setPassword: (passwordUpdate: PasswordUpdate) => Promise<unknown>;
 }
 
 /** Each function updates the session on success, and rejects with an ApiError otherwise. */
 export function useAccountUpdates(): AccountUpdates {
-  const [sendUserUpdate, { isLoading }] = accountApi.endpoints.updateMe.useMutation();
+  const [sendUserUpdate] = accountApi.endpoints.updateMe.useMutation();
   const [sendPasswordUpdate] = accountApi.endpoints.setPassword.useMutation();
   return {
-    updateUser: async userUpdate => {
-      await sendUserUpdate({ userUpdate }).unwrap();
-    },
-    isUpdatingUser: isLoading,
-    setPassword: async passwordUpdate => {
-      await sendPasswordUpdate({ passwordUpdate }).unwrap();
-    },
+    updateUser: userUpdate => sendUserUpdate({ userUpdate }).unwrap(),
+    setPassword: passwordUpdate => sendPasswordUpdate({ passwordUpdate }).unwrap(),
   };
 }

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { buildWeightCorrection, type BagSummary } from '../domain/bagInventory';
 import { findBestBrew } from '../domain/bestBrew';
-import { buildPhotoFields } from '../domain/brewForm';
-import type { BagFields, BrewRecord } from '../domain/records';
+import { buildPhotoFields, type BagFields, type BrewRecord } from '../domain/records';
 import { pickResizedPhoto } from '../platform/pickResizedPhoto';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useAppDispatch, useAppSelector } from '../store/hooks';

@@ -16,7 +16,7 @@ type BrewFormSourceState =
 export function useBrewFormSource(params: BrewFormParams): BrewFormSourceState {
   const { brewId, sourceBrewId, bagId, coffeeId, postId } = params;
   const brewsById = useAppSelector(selectBrewsById);
-  const post = usePost(postId ?? '');
+  const post = usePost(postId);
   const postQuery = generatedApi.endpoints.getPost.useQuery(
     postId && !post ? { id: postId } : skipToken,
   );

@@ -15,7 +15,7 @@ interface CommentDraftEditor {
 export function useCommentDraft(postId: string): CommentDraftEditor {
   const dispatch = useAppDispatch();
   const { draft, updateDraft, resetDraft } = useDraftState(
-    `comment.${postId}`,
+    `comment:${postId}`,
     commentDraftSchema,
     createCommentDraft,
   );

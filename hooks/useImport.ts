@@ -7,7 +7,7 @@ import { getErrorText } from '../services/api/errorText';
 import { useAppDispatch } from '../store/hooks';
 import { prepareImport, runImport } from '../store/import/thunks';
 
-export type ImportState =
+type ImportState =
   | { step: 'choosing'; errorText?: string }
   | { step: 'reading' }
   | { step: 'preview'; plan: ImportPlan }

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { buildBagFields } from '../domain/bag';
 import type { BagDetails } from '../domain/bagForm';
 import { findReviewedBag, mergeBagDetails } from '../domain/coffeeReview';
-import type { BagFields, BagRecord } from '../domain/records';
+import { hasPhoto, type BagFields, type BagRecord } from '../domain/records';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useAppStore } from '../store/hooks';
 import { bagAdded, bagUpdated } from '../store/records/actions';
@@ -30,10 +30,9 @@ export function useSaveReviewedBag(
   }
 
   async function updateBag(bag: BagRecord, details: BagDetails): Promise<string> {
-    const hasPhoto = bag.photoKey !== null || bag.localPhoto !== null;
     const changes = {
       ...mergeBagDetails(bag, details),
-      ...(hasPhoto ? {} : await persistScanPhoto()),
+      ...(hasPhoto(bag) ? {} : await persistScanPhoto()),
       barcode: barcode ?? bag.barcode,
     };
     store.dispatch(bagUpdated({ id: bag.id, changes }));

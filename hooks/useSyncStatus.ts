@@ -12,7 +12,7 @@ import {
 } from '../store/sync/statusSelectors';
 import { retrySync } from '../store/sync/thunks';
 
-interface SyncStatus extends Pick<
+export interface SyncStatus extends Pick<
   SyncSliceState,
   'isSyncing' | 'error' | 'hasStorageError' | 'lastSyncedAt'
 > {

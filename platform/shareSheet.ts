@@ -1,4 +1,4 @@
-export interface SharedFile {
+interface SharedFile {
   uri: string;
   fileName: string;
   mimeType: string;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { PROCESS_LABELS, ROAST_LEVEL_LABELS } from '../../domain/bag';
 import { formatDate } from '../../domain/dates';
 import { formatGrams } from '../../domain/recipeFormat';
-import type { BagRecord } from '../../domain/records';
-import { hasPhoto, RecordPhoto } from '../brew/RecordPhoto';
+import { hasPhoto, type BagRecord } from '../../domain/records';
+import { RecordPhoto } from '../brew/RecordPhoto';
 import { Card } from '../Card';
 import { Typography } from '../Typography';
 

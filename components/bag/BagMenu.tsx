@@ -7,8 +7,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { isBagOpen } from '../../domain/bag';
 import type { BagSummary } from '../../domain/bagInventory';
+import { hasPhoto } from '../../domain/records';
 import { ActionSheet } from '../ActionSheet';
-import { hasPhoto } from '../brew/RecordPhoto';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { BagRecord } from '../../domain/records';
-import { hasPhoto, RecordPhoto } from '../brew/RecordPhoto';
+import { hasPhoto, type BagRecord } from '../../domain/records';
+import { RecordPhoto } from '../brew/RecordPhoto';
 import { CoffeeTile } from '../coffee/CoffeeTile';
 
 interface BagThumbnailProps {

@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
-import type { PhotoFields } from '../../domain/brewForm';
+import { hasPhoto, type PhotoFields } from '../../domain/records';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { Photo } from '../Photo';
-
-export function hasPhoto(record: PhotoFields): boolean {
-  return record.photoKey !== null || record.localPhoto !== null;
-}
 
 interface RecordPhotoProps {
   record: PhotoFields;

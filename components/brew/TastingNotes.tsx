@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { BrewRecord } from '../../domain/records';
-import { Chip } from '../Chip';
-import { ChipGroup } from '../ChipGroup';
 import { SectionTitle } from '../SectionTitle';
 import { Typography } from '../Typography';
 import { RecordPhoto } from './RecordPhoto';
+import { TagChips } from './TagChips';
 
 interface TastingNotesProps {
   brew: BrewRecord;
@@ -17,11 +16,7 @@ export function TastingNotes({ brew }: TastingNotesProps): ReactElement {
       {brew.tags.length > 0 && (
         <View className="mt-1 gap-2">
           <SectionTitle title="Flavours" />
-          <ChipGroup>
-            {brew.tags.map(tag => (
-              <Chip key={tag} label={tag} />
-            ))}
-          </ChipGroup>
+          <TagChips tags={brew.tags} />
         </View>
       )}
       {brew.notes !== null && (

@@ -1,4 +1,6 @@
-import { format, parse, set } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { set } from 'date-fns/set';
 import { useState, type FormEvent, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import type { DateTimePickerProps } from '../../platform/dateTimePicker';

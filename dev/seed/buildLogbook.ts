@@ -1,4 +1,7 @@
-import { min, set, subDays, subMinutes } from 'date-fns';
+import { min } from 'date-fns/min';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { BagWrite, BrewWrite } from '../../services/api/generated';
 import coffees from './coffees.json';
 import { deriveId, deriveInteger, formatDateFromToday } from './seedValues';

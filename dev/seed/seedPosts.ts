@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { Client } from 'pg';
 import members from './members.json';
 import posts from './posts.json';

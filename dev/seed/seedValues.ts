@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
-import { addDays, formatISO } from 'date-fns';
-import { v5 as createNamedUuid } from 'uuid';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { v5 as deriveUuid } from 'uuid';
 
 /** Returns the same id for the same `key`, so an interrupted seed resumes without duplicates. */
 export function deriveId(key: string): string {
-  return createNamedUuid(key, createNamedUuid.URL);
+  return deriveUuid(key, deriveUuid.URL);
 }
 
 /** Returns a repeatable pseudo-random integer from 0 to `count - 1`. */

@@ -1,4 +1,4 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type { BagFields, BagRecord, BrewFields, BrewRecord } from '../../domain/records';
 import type { User } from '../../services/api/generated';
 
@@ -50,7 +50,7 @@ export function buildBagFields(overrides: Partial<BagFields> = {}): BagFields {
 /** Has a new id on every call, and belongs to the default bag. */
 export function buildBrewFields(overrides: Partial<BrewFields> = {}): BrewFields {
   return {
-    id: generateUuid(),
+    id: createUuid(),
     bagId: DEFAULT_BAG_ID,
     method: 'pour_over',
     brewedAt: '2026-03-10T08:00:00.000Z',

@@ -1,4 +1,4 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type { Comment, Post, PublicBrew, UserSummary } from '../../services/api/generated';
 import { buildUser } from './builders';
 import { buildCoffee } from './catalogBuilders';
@@ -23,7 +23,7 @@ export function buildViewerSummary(): UserSummary {
 
 export function buildPublicBrew(overrides: Partial<PublicBrew> = {}): PublicBrew {
   return {
-    id: generateUuid(),
+    id: createUuid(),
     coffee: buildCoffee(),
     method: 'pour_over',
     brewedAt: CREATED_AT,
@@ -41,7 +41,7 @@ export function buildPublicBrew(overrides: Partial<PublicBrew> = {}): PublicBrew
 /** Builds a discussion by another user or, given a `brew`, an experience. */
 export function buildPost(overrides: Partial<Post> = {}): Post {
   return {
-    id: generateUuid(),
+    id: createUuid(),
     author: buildUserSummary(),
     type: overrides.brew ? 'experience' : 'discussion',
     text: 'Which grinder do you use?',
@@ -60,7 +60,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
 
 export function buildComment(post: Post, overrides: Partial<Comment> = {}): Comment {
   return {
-    id: generateUuid(),
+    id: createUuid(),
     postId: post.id,
     author: buildUserSummary({ id: 'user-3', handle: 'flat_burr', displayName: 'Flat Burr' }),
     text: 'How many pours?',

@@ -22,7 +22,7 @@ interface CollectionFormProps {
 }
 
 export function CollectionForm({ collection, onClose }: CollectionFormProps): ReactElement {
-  const { form, isDraftRestored, clearDraft, discardChanges } = useCollectionForm(collection);
+  const { form, isDraftRestored, clearDraft, discardDraft } = useCollectionForm(collection);
   const { saveCollection } = useCollectionActions();
   const { showToast } = useToast();
   const { control } = form;
@@ -58,7 +58,7 @@ export function CollectionForm({ collection, onClose }: CollectionFormProps): Re
         </>
       }
     >
-      {isDraftRestored && <DraftNotice onDiscard={discardChanges} />}
+      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
       <FormTextField
         control={control}
         name="title"

@@ -7,8 +7,8 @@ import { Card } from '../../components/Card';
 import { BagFan } from '../../components/coffee/BagFan';
 import { EmptyView } from '../../components/EmptyView';
 import { Typography } from '../../components/Typography';
+import { formatCollectionDates } from '../../domain/coffeeFormat';
 import { getCollectionPhase, type CollectionPhase } from '../../domain/collectionForm';
-import { formatDate } from '../../domain/dates';
 import { formatCount } from '../../domain/text';
 import { useToday } from '../../hooks/useToday';
 import type { Collection } from '../../services/api/generated';
@@ -54,7 +54,7 @@ export function CollectionList({
           <View className="flex-1 gap-1">
             <Typography variant="heading">{collection.title}</Typography>
             <Typography variant="caption" tone="textMuted">
-              {`${formatDate(collection.startsOn)} – ${formatDate(collection.endsOn)}`}
+              {formatCollectionDates(collection)}
             </Typography>
             <View className="mt-1 flex-row flex-wrap items-center gap-2">
               <Badge {...PHASE_BADGES[getCollectionPhase(collection, today)]} />

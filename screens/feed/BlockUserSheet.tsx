@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { useBlockUser } from '../../hooks/useBlockUser';
+import { useBlockActions } from '../../hooks/useBlockActions';
 import type { UserSummary } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 
@@ -17,7 +17,7 @@ export function BlockUserSheet({
   onClose,
   onBlocked,
 }: BlockUserSheetProps): ReactElement {
-  const blockUser = useBlockUser();
+  const { blockUser } = useBlockActions();
   const { runAction } = useOnlineAction();
 
   async function confirmBlock(): Promise<void> {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { subMonths, subYears } from 'date-fns';
+import { subMonths } from 'date-fns/subMonths';
+import { subYears } from 'date-fns/subYears';
 import { buildBrew } from '../../dev/testing/builders';
 import { createTestPlatform } from '../../dev/testing/createTestPlatform';
 import { renderApp } from '../../dev/testing/renderApp';

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
-import { format, isSameMonth } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Typography } from '../../components/Typography';

@@ -1,5 +1,9 @@
 import { clsx } from 'clsx';
-import { addWeeks, format, max, min, startOfDay } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { format } from 'date-fns/format';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { Typography } from '../../components/Typography';

@@ -1,4 +1,6 @@
-import { addDays, eachDayOfInterval, eachWeekOfInterval } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import type { Insights, Period } from '../../domain/insights';
 
 const MONDAY = 1;

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { BrewStats } from '../../components/brew/BrewStats';
+import { TagChips } from '../../components/brew/TagChips';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { ChipGroup } from '../../components/ChipGroup';
 import { CoffeeRow } from '../../components/coffee/CoffeeRow';
 import { StarRating } from '../../components/StarRating';
 import { METHOD_LABELS } from '../../domain/brew';
@@ -34,13 +33,7 @@ export function PublicBrewSheet({ brew, visible, onClose }: PublicBrewSheetProps
         trailing={brew.rating !== null && <StarRating rating={brew.rating} />}
       />
       <BrewStats brew={brew} />
-      {brew.tags.length > 0 && (
-        <ChipGroup>
-          {brew.tags.map(tag => (
-            <Chip key={tag} label={tag} />
-          ))}
-        </ChipGroup>
-      )}
+      <TagChips tags={brew.tags} />
       <Button label="See this coffee" onPress={openCoffee} />
     </BottomSheet>
   );

@@ -2,35 +2,31 @@ import type { ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
-import { useToast } from '../../components/ToastContext';
-import { useUnblockUser } from '../../hooks/useBlockedUsers';
+import { useBlockActions } from '../../hooks/useBlockActions';
 import type { UserSummary } from '../../services/api/generated';
-import { useErrorToast } from '../useErrorToast';
+import { useOnlineAction } from '../useOnlineAction';
 
 interface BlockedUserRowProps {
   user: UserSummary;
 }
 
 export function BlockedUserRow({ user }: BlockedUserRowProps): ReactElement {
-  const { unblockUser, isUnblocking } = useUnblockUser();
-  const { showToast } = useToast();
-  const showErrorToast = useErrorToast();
-
-  function removeBlock(): void {
-    unblockUser(user.id)
-      .then(() => showToast({ message: `Unblocked @${user.handle}` }))
-      .catch((error: unknown) => showErrorToast(error, removeBlock));
-  }
+  const { unblockUser } = useBlockActions();
+  const { isRunning, runAction } = useOnlineAction();
 
   return (
     <ListRow
       leading={<Avatar name={user.displayName} avatarKey={user.avatarKey} />}
       title={user.displayName}
       subtitle={`@${user.handle}`}
-      loading={isUnblocking}
+      loading={isRunning}
       trailing={
-        !isUnblocking && (
-          <Chip label="Unblock" aria-label={`Unblock ${user.displayName}`} onPress={removeBlock} />
+        !isRunning && (
+          <Chip
+            label="Unblock"
+            aria-label={`Unblock ${user.displayName}`}
+            onPress={() => runAction(() => unblockUser(user.id), `Unblocked @${user.handle}`)}
+          />
         )
       }
     />

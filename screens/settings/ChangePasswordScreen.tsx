@@ -14,11 +14,13 @@ import type { ScreenProps } from '../../navigation/types';
 import { currentPasswordInputProps, newPasswordInputProps } from '../auth/inputPresets';
 import { SubmitError } from '../auth/SubmitError';
 import { useFormSubmit } from '../auth/useFormSubmit';
+import { useCloseScreen } from '../useCloseScreen';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const hasPassword = useSession().user?.hasPassword ?? true;
   const { setPassword } = useAccountUpdates();
   const { showToast } = useToast();
+  const closeScreen = useCloseScreen();
   const form = useForm({
     resolver: zodResolver(buildPasswordChangeSchema(hasPassword)),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -26,9 +28,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const { submit, isSubmitting, submitError } = useFormSubmit(form, async values => {
     await setPassword(hasPassword ? values : { newPassword: values.newPassword });
     showToast({ message: 'Password saved' });
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
 
   return (

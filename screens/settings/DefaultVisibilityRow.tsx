@@ -6,8 +6,8 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { BrewDisclosure } from '../../components/post/BrewDisclosure';
 import { useAccountUpdates } from '../../hooks/useAccountUpdates';
-import { useErrorToast } from '../useErrorToast';
 import type { Visibility } from '../../services/api/generated';
+import { useOnlineAction } from '../useOnlineAction';
 
 const options = {
   private: { label: 'Private', icon: Lock, description: 'Only you see a brew until you share it' },
@@ -19,14 +19,12 @@ interface DefaultVisibilityRowProps {
 }
 
 export function DefaultVisibilityRow({ visibility }: DefaultVisibilityRowProps): ReactElement {
-  const { updateUser, isUpdatingUser } = useAccountUpdates();
-  const showErrorToast = useErrorToast();
+  const { updateUser } = useAccountUpdates();
+  const { isRunning, runAction } = useOnlineAction();
   const [openSheet, setOpenSheet] = useState<'options' | 'confirmation' | null>(null);
 
   function saveVisibility(defaultVisibility: Visibility): void {
-    updateUser({ defaultVisibility }).catch((error: unknown) =>
-      showErrorToast(error, () => saveVisibility(defaultVisibility)),
-    );
+    runAction(() => updateUser({ defaultVisibility }));
   }
 
   function selectVisibility(selectedVisibility: Visibility): void {
@@ -46,7 +44,7 @@ export function DefaultVisibilityRow({ visibility }: DefaultVisibilityRowProps):
         icon={options[visibility].icon}
         title="New brews are"
         value={options[visibility].label}
-        loading={isUpdatingUser}
+        loading={isRunning}
         onPress={() => setOpenSheet('options')}
       />
       <ActionSheet

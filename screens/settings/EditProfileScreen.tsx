@@ -6,15 +6,15 @@ import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastContext';
 import type { ScreenProps } from '../../navigation/types';
 import { ProfileForm } from '../auth/ProfileForm';
+import { useCloseScreen } from '../useCloseScreen';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { showToast } = useToast();
+  const closeScreen = useCloseScreen();
 
   function finishEditing(): void {
     showToast({ message: 'Profile saved' });
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   return (

@@ -1,18 +1,19 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
-import { useErrorToast } from '../useErrorToast';
 import { useExport } from '../../hooks/useExport';
+import { useOnlineAction } from '../useOnlineAction';
 
 export function ExportRow(): ReactElement {
-  const { exportData, isExporting } = useExport();
-  const showErrorToast = useErrorToast();
-
-  function startExport(): void {
-    exportData().catch((error: unknown) => showErrorToast(error, startExport));
-  }
+  const exportData = useExport();
+  const { isRunning, runAction } = useOnlineAction();
 
   return (
-    <ListRow icon={Download} title="Export my data" loading={isExporting} onPress={startExport} />
+    <ListRow
+      icon={Download}
+      title="Export my data"
+      loading={isRunning}
+      onPress={() => runAction(exportData)}
+    />
   );
 }

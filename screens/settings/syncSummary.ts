@@ -5,10 +5,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { EmptyIconVariant } from '../../components/EmptyView';
 import { formatInteger } from '../../domain/numbers';
-import type { useSyncStatus } from '../../hooks/useSyncStatus';
+import type { SyncStatus } from '../../hooks/useSyncStatus';
 import { getErrorText } from '../../services/api/errorText';
-
-type SyncStatus = ReturnType<typeof useSyncStatus>;
 
 interface SyncSummary {
   icon: LucideIcon;

@@ -1,3 +1,4 @@
+import { isJsonObject } from '../../domain/json';
 import type { ErrorBody, ErrorCode, FieldError } from './generated';
 
 const CONNECTION_ERROR_CODES = ['offline', 'unreachable', 'timeout'] as const;
@@ -24,7 +25,7 @@ export function createApiError(code: ApiErrorCode, message: string): ApiError {
 }
 
 function isErrorBody(value: unknown): value is ErrorBody {
-  return typeof value === 'object' && value !== null && 'code' in value && 'message' in value;
+  return isJsonObject(value) && 'code' in value && 'message' in value;
 }
 
 export function isApiError(value: unknown): value is ApiError {

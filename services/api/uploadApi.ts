@@ -6,14 +6,14 @@ import { createApiError, type ApiError } from './apiError';
 import { baseApi } from './baseApi';
 import type { Photo, ScanResult } from './generated';
 
-export const SCAN_TIMEOUT_MS = 15_000;
+const SCAN_TIMEOUT_MS = 15_000;
 const PHOTO_UPLOAD_TIMEOUT_MS = 60_000;
 
 interface Upload extends Pick<UploadRequest, 'imageUri' | 'fields' | 'timeoutMs'> {
   path: string;
 }
 
-export interface ScanRequest {
+interface ScanRequest {
   imageUri: string;
   barcode?: string | null;
 }

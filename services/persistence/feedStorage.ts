@@ -1,3 +1,4 @@
+import { isJsonObject } from '../../domain/json';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import type { FeedPage } from '../api/generated';
 import { readJson, writeJson } from './json';
@@ -8,7 +9,7 @@ const FEED_KEY = 'feed';
 export type FeedSnapshot = Pick<FeedPage, 'posts' | 'asOf'>;
 
 function isFeedSnapshot(value: unknown): value is FeedSnapshot {
-  return typeof value === 'object' && value !== null && 'posts' in value && 'asOf' in value;
+  return isJsonObject(value) && 'posts' in value && 'asOf' in value;
 }
 
 export function loadFeedSnapshot(storage: KeyValueStorage): FeedSnapshot | null {

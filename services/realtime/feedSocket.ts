@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '../../domain/json';
 import type { FeedEvent } from '../api/generated';
 
 export const UNAUTHENTICATED_CLOSE_CODE = 4401;
@@ -25,7 +26,7 @@ export function openFeedSocket(
   const socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/feed/socket`);
   const readyTimer = setTimeout(() => reportClosed(false), READY_TIMEOUT_MS);
 
-  function disconnect(): void {
+  function closeSocket(): void {
     clearTimeout(readyTimer);
     socket.onopen = null;
     socket.onmessage = null;
@@ -34,7 +35,7 @@ export function openFeedSocket(
   }
 
   function reportClosed(isUnauthenticated: boolean): void {
-    disconnect();
+    closeSocket();
     listener({ type: 'closed', isUnauthenticated });
   }
 
@@ -42,7 +43,7 @@ export function openFeedSocket(
   socket.onopen = () => socket.send(JSON.stringify({ token }));
   socket.onclose = ({ code }) => reportClosed(code === UNAUTHENTICATED_CLOSE_CODE);
   socket.onmessage = ({ data }) => {
-    const { data: event } = feedEventSchema.safeParse(JSON.parse(String(data)));
+    const { data: event } = feedEventSchema.safeParse(parseJson(String(data)));
     // A newer server can send event types that this version of the app does not know.
     if (event === undefined) {
       return;
@@ -53,5 +54,5 @@ export function openFeedSocket(
     listener(event);
   };
 
-  return disconnect;
+  return closeSocket;
 }

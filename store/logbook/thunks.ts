@@ -1,6 +1,7 @@
-import { v4 as uuidv4 } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { buildBagFields, findOpenBag } from '../../domain/bag';
-import { buildPhotoFields, type BrewFormOutput } from '../../domain/brewForm';
+import type { BrewFormOutput } from '../../domain/brewForm';
+import { buildPhotoFields } from '../../domain/records';
 import { bagAdded, brewAdded, brewUpdated } from '../records/actions';
 import { selectBrewById } from '../records/selectors';
 import type { AppThunk } from '../types';
@@ -19,7 +20,7 @@ function resolveBagId({ bagId, catalogCoffee }: BrewFormOutput): AppThunk<string
     if (openBag !== undefined) {
       return openBag.id;
     }
-    const newBag = buildBagFields(uuidv4(), catalogCoffee);
+    const newBag = buildBagFields(createUuid(), catalogCoffee);
     dispatch(bagAdded(newBag));
     return newBag.id;
   };

@@ -1,5 +1,4 @@
 import type { User } from '../../services/api/generated';
-import type { Account } from '../../services/persistence/sessionStorage';
 import type { RootState } from '../types';
 
 export type SessionStatus =
@@ -7,10 +6,6 @@ export type SessionStatus =
 
 export function selectToken(state: RootState): string | null {
   return state.session.token;
-}
-
-export function selectAccount(state: RootState): Account | null {
-  return state.session.account;
 }
 
 export function selectUser(state: RootState): User | null {

@@ -3,7 +3,7 @@ import type { SyncBatch } from '../records/actions';
 import { selectBagById, selectBags, selectBrews, selectTombstones } from '../records/selectors';
 import type { RootState } from '../types';
 
-export const MAX_BATCH_SIZE = 200;
+const MAX_BATCH_SIZE = 200;
 
 function isSendable(record: LogbookRecord): boolean {
   return record.syncState === 'local' && record.rejection === null;

@@ -1,4 +1,4 @@
-import { endOfToday } from 'date-fns';
+import { endOfToday } from 'date-fns/endOfToday';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { DateField } from '../../DateField';

@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { buildPhotoFields, type PhotoFields } from '../../../domain/brewForm';
+import { buildPhotoFields, hasPhoto, type PhotoFields } from '../../../domain/records';
 import { pickResizedPhoto } from '../../../platform/pickResizedPhoto';
 import { usePlatform } from '../../../platform/PlatformProvider';
 import { FieldError } from '../../FieldError';
 import { FormTextField } from '../../FormTextField';
 import { IconButton } from '../../IconButton';
-import { hasPhoto, RecordPhoto } from '../RecordPhoto';
+import { RecordPhoto } from '../RecordPhoto';
 import type { BrewFormControl } from './brewFormControl';
 
 interface NotesFieldProps {
