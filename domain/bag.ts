@@ -1,6 +1,6 @@
 import type { Process, RoastLevel } from '../services/api/generated';
 import { buildNameKey } from './names';
-import type { BagFields, BagRecord } from './records';
+import type { BagFields, BagRecord, BrewRecord } from './records';
 
 export const PROCESSES = [
   'washed',
@@ -68,4 +68,21 @@ export function buildBagFields(id: string, coffee: CoffeeFields): BagFields {
     photoKey: null,
     localPhoto: null,
   };
+}
+
+/** Returns the brews from every bag of `coffee`, in the order of `brews`. */
+export function listCoffeeBrews(
+  brews: readonly BrewRecord[],
+  bags: readonly BagRecord[],
+  coffee: CoffeeNames,
+): BrewRecord[] {
+  const coffeeKey = buildCoffeeKey(coffee);
+  const bagIds = new Set(bags.filter(bag => buildCoffeeKey(bag) === coffeeKey).map(bag => bag.id));
+  return brews.filter(brew => bagIds.has(brew.bagId));
+}
+
+/** Returns the id of the open bag that replaces the finished bag `bagId`, or else `bagId`. */
+export function getCurrentBagId(bags: readonly BagRecord[], bagId: string): string {
+  const finishedBag = bags.find(bag => bag.id === bagId && !isBagOpen(bag));
+  return (finishedBag && findOpenBag(bags, finishedBag)?.id) ?? bagId;
 }

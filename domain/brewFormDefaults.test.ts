@@ -1,5 +1,5 @@
 import { buildBag, buildBrew } from '../dev/testing/builders';
-import { applyDefaults, buildInitialValues, buildSourceKey } from './brewFormDefaults';
+import { applyLogbookDefaults, buildInitialValues, buildSourceKey } from './brewFormDefaults';
 
 const finishedBag = buildBag({ id: 'finished', finishedAt: '2026-03-10T08:00:00.000Z' });
 const bags = [finishedBag, buildBag({ id: 'a' }), buildBag({ id: 'b' })];
@@ -32,11 +32,30 @@ test('repeating an older brew uses its recipe, not the latest', () => {
   ).toBe('12');
 });
 
+test("a bag that was bought again starts with the finished bag's recipe", () => {
+  const otherCoffeeBag = buildBag({ id: 'other', beanName: 'Tarrazú' });
+  const brews = [
+    buildBrew({ bagId: 'other', method: 'espresso', grind: '9' }),
+    buildBrew({ bagId: 'finished', method: 'espresso', grind: '12' }),
+  ];
+
+  const values = buildInitialValues({ kind: 'bag', bagId: 'a' }, [otherCoffeeBag, ...bags], brews);
+
+  expect(values.grind).toBe('12');
+});
+
+test('repeating a brew of a finished bag uses the open bag of that coffee', () => {
+  const brew = buildBrew({ bagId: 'finished' });
+
+  expect(buildInitialValues({ kind: 'repeat', brew }, bags, [brew]).bagId).toBe('a');
+});
+
 test('a chosen method is kept when the bag changes', () => {
   const values = buildInitialValues({ kind: 'new' }, bags, []);
 
-  const actual = applyDefaults(
+  const actual = applyLogbookDefaults(
     { ...values, bagId: 'b', method: 'moka', editedFields: ['method'] },
+    bags,
     [buildBrew({ bagId: 'b', method: 'espresso' })],
   );
 

@@ -1,8 +1,13 @@
-import { buildCoffeeKey, findOpenBag, isBagOpen, type CoffeeFields } from './bag';
+import { buildCoffeeKey, findOpenBag, getCurrentBagId, isBagOpen, type CoffeeFields } from './bag';
 import type { BrewParameters, Recipe } from './brew';
 import { DEFAULTED_FIELDS, type BrewFormValues } from './brewForm';
 import { formatDecimal } from './numbers';
-import { getDefaultMethod, getDefaultRecipe, type RecipeSource } from './recipeDefaults';
+import {
+  buildRecipeHistory,
+  getDefaultMethod,
+  getDefaultRecipe,
+  type RecipeSource,
+} from './recipeDefaults';
 import { formatBrewTime } from './recipeFormat';
 import type { BagRecord, BrewRecord } from './records';
 
@@ -43,10 +48,7 @@ function formatRecipeValues(recipe: Recipe): Pick<BrewFormValues, keyof Recipe> 
 }
 
 /** Fills the method and recipe for the selected bag, except for the `editedFields`. */
-export function applyDefaults(
-  values: BrewFormValues,
-  history: readonly RecipeSource[],
-): BrewFormValues {
+function applyDefaults(values: BrewFormValues, history: readonly RecipeSource[]): BrewFormValues {
   const { bagId, editedFields } = values;
   const method = editedFields.includes('method') ? values.method : getDefaultMethod(history, bagId);
   return {
@@ -55,6 +57,16 @@ export function applyDefaults(
     ...formatRecipeValues(getDefaultRecipe(history, bagId, method)),
     ...Object.fromEntries(editedFields.map(field => [field, values[field]])),
   };
+}
+
+/** Applies the defaults that the logbook gives for the selected coffee. */
+export function applyLogbookDefaults(
+  values: BrewFormValues,
+  bags: readonly BagRecord[],
+  brews: readonly BrewRecord[],
+): BrewFormValues {
+  const coffee = bags.find(bag => bag.id === values.bagId) ?? values.catalogCoffee;
+  return applyDefaults(values, buildRecipeHistory(brews, bags, coffee));
 }
 
 function buildEditValues(brew: BrewRecord): BrewFormValues {
@@ -86,17 +98,25 @@ export function buildInitialValues(
 ): BrewFormValues {
   switch (source.kind) {
     case 'new':
-      return applyDefaults({ ...EMPTY_VALUES, bagId: getDefaultBagId(bags, brews) }, brews);
+      return applyLogbookDefaults(
+        { ...EMPTY_VALUES, bagId: getDefaultBagId(bags, brews) },
+        bags,
+        brews,
+      );
     case 'bag':
-      return applyDefaults({ ...EMPTY_VALUES, bagId: source.bagId }, brews);
+      return applyLogbookDefaults({ ...EMPTY_VALUES, bagId: source.bagId }, bags, brews);
     case 'repeat':
-      return applyDefaults({ ...EMPTY_VALUES, bagId: source.brew.bagId }, [source.brew]);
+      return applyDefaults({ ...EMPTY_VALUES, bagId: getCurrentBagId(bags, source.brew.bagId) }, [
+        source.brew,
+      ]);
     case 'edit':
       return buildEditValues(source.brew);
     case 'catalog': {
       const bagId = findOpenBag(bags, source.coffee)?.id ?? null;
-      const history = source.recipe === null ? brews : [{ ...source.recipe, bagId }];
-      return applyDefaults({ ...EMPTY_VALUES, bagId, catalogCoffee: source.coffee }, history);
+      const values = { ...EMPTY_VALUES, bagId, catalogCoffee: source.coffee };
+      return source.recipe === null
+        ? applyLogbookDefaults(values, bags, brews)
+        : applyDefaults(values, [{ ...source.recipe, bagId }]);
     }
   }
 }

@@ -1,5 +1,7 @@
 import type { BrewMethod } from '../services/api/generated';
+import { listCoffeeBrews, type CoffeeNames } from './bag';
 import type { Recipe } from './brew';
+import type { BagRecord, BrewRecord } from './records';
 
 /** A brew as far as defaults read it. */
 export type RecipeSource = Recipe & { bagId: string | null; method: BrewMethod };
@@ -16,6 +18,15 @@ const STARTING_RECIPES: Record<BrewMethod, Recipe> = {
   cold_brew: { doseG: 75, waterG: 1000, grind: null, tempC: null },
   other: { doseG: 15, waterG: 250, grind: null, tempC: null },
 };
+
+/** Puts the brews of `coffee` first, so that a new bag starts from the recipe of an earlier one. */
+export function buildRecipeHistory(
+  brews: readonly BrewRecord[],
+  bags: readonly BagRecord[],
+  coffee: CoffeeNames | null | undefined,
+): readonly BrewRecord[] {
+  return coffee ? [...listCoffeeBrews(brews, bags, coffee), ...brews] : brews;
+}
 
 /** Returns the bag's last method, else the user's last method. `brews` is ordered newest first. */
 export function getDefaultMethod(brews: readonly RecipeSource[], bagId: string | null): BrewMethod {

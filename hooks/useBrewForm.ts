@@ -9,7 +9,11 @@ import {
   type BrewFormValues,
   type DefaultedField,
 } from '../domain/brewForm';
-import { applyDefaults, buildInitialValues, type BrewFormSource } from '../domain/brewFormDefaults';
+import {
+  applyLogbookDefaults,
+  buildInitialValues,
+  type BrewFormSource,
+} from '../domain/brewFormDefaults';
 import { usePlatform } from '../platform/PlatformProvider';
 import type { BrewMethod, Visibility } from '../services/api/generated';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -120,11 +124,11 @@ export function useBrewForm(
       replaceValues(initialValues);
       setDraftStatus('none');
     },
-    selectBag: bagId => replaceValues(applyDefaults({ ...getValues(), bagId }, brews)),
+    selectBag: bagId => replaceValues(applyLogbookDefaults({ ...getValues(), bagId }, bags, brews)),
     selectMethod: method => {
       markFieldEdited('method');
       if (method !== getValues('method')) {
-        replaceValues(applyDefaults({ ...getValues(), method }, brews));
+        replaceValues(applyLogbookDefaults({ ...getValues(), method }, bags, brews));
       }
     },
     markFieldEdited,

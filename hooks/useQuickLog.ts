@@ -3,12 +3,13 @@ import { useRef } from 'react';
 import { v4 as uuidv4 } from 'uuid';
 import { useToast } from '../components/ToastContext';
 import { buildBagTemplate, buildQuickLogBrew, type QuickLogTemplate } from '../domain/quickLog';
+import { buildRecipeHistory } from '../domain/recipeDefaults';
 import type { ScreenProps } from '../navigation/types';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useAppStore } from '../store/hooks';
 import { selectDefaultVisibility } from '../store/logbook/selectors';
 import { brewDeleted, brewQuickLogged, UNDO_TIMEOUT_MS } from '../store/records/actions';
-import { selectBrews } from '../store/records/selectors';
+import { selectBagById, selectBags, selectBrews } from '../store/records/selectors';
 
 const DOUBLE_TAP_INTERVAL_MS = 1000;
 
@@ -50,12 +51,14 @@ export function useQuickLog(): QuickLog {
   }
 
   function logBag(bagId: string): void {
-    const brews = selectBrews(store.getState());
+    const state = store.getState();
+    const brews = selectBrews(state);
     if (brews.length === 0) {
       navigation.navigate('BrewForm', { bagId });
       return;
     }
-    logTemplate(buildBagTemplate(brews, bagId));
+    const history = buildRecipeHistory(brews, selectBags(state), selectBagById(state, bagId));
+    logTemplate(buildBagTemplate(history, bagId));
   }
 
   return { logTemplate, logBag };
