@@ -1,7 +1,7 @@
 import { buildBag, buildBrew } from '../dev/testing/builders';
 import { createPostDraft, deriveRequestId, postDraftSchema, validatePostDraft } from './postDraft';
 
-const draft = { ...createPostDraft(null), text: 'Blueberry jam' };
+const draft = { ...createPostDraft({}), text: 'Blueberry jam' };
 
 test('a stored and restored draft keeps its request id', () => {
   const draftWithPhoto = { ...draft, photo: { fileName: 'cup.jpg', width: 4, height: 3 } };
@@ -15,7 +15,7 @@ test('an edited draft gets a new request id', () => {
 });
 
 test('two drafts with the same text get different request ids', () => {
-  const otherDraft = { ...createPostDraft(null), text: draft.text };
+  const otherDraft = { ...createPostDraft({}), text: draft.text };
 
   expect(deriveRequestId(otherDraft)).not.toBe(deriveRequestId(draft));
 });

@@ -1,5 +1,6 @@
 import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { z } from 'zod';
+import type { Coffee } from '../services/api/generated';
 import { POST_TYPES, postTextSchema } from './post';
 import type { BagRecord, BrewRecord } from './records';
 
@@ -12,6 +13,8 @@ export const postDraftSchema = z.object({
   brewId: z.string().nullable(),
   /** Attached by a preview or a discussion. */
   bagId: z.string().nullable(),
+  /** A catalog coffee, attached while `bagId` is null. */
+  coffeeId: z.string().nullable(),
   photo: z.object({ fileName: z.string(), width: z.number(), height: z.number() }).nullable(),
 });
 
@@ -23,6 +26,13 @@ export type CommentDraft = z.infer<typeof commentDraftSchema>;
 export interface DraftAttachment {
   brew?: BrewRecord;
   bag?: BagRecord;
+  catalogCoffee?: Coffee;
+}
+
+/** What Compose was opened for. At most one id is set. */
+export interface PostSubject {
+  brewId?: string;
+  coffeeId?: string;
 }
 
 export interface PostDraftErrors {
@@ -30,8 +40,21 @@ export interface PostDraftErrors {
   attachment?: string;
 }
 
-export function createPostDraft(brewId: string | null): PostDraft {
-  return { id: createUuid(), type: 'experience', text: '', brewId, bagId: null, photo: null };
+/** Returns `draft` with `subject` in place of whatever it attached. */
+export function attachSubject(draft: PostDraft, { brewId, coffeeId }: PostSubject): PostDraft {
+  if (brewId !== undefined) {
+    return { ...draft, type: 'experience', brewId };
+  }
+  if (coffeeId !== undefined) {
+    const type = draft.type === 'experience' ? 'discussion' : draft.type;
+    return { ...draft, type, bagId: null, coffeeId };
+  }
+  return draft;
+}
+
+export function createPostDraft(subject: PostSubject): PostDraft {
+  const attachments = { brewId: null, bagId: null, coffeeId: null, photo: null };
+  return attachSubject({ id: createUuid(), type: 'experience', text: '', ...attachments }, subject);
 }
 
 export function createCommentDraft(): CommentDraft {
@@ -52,12 +75,12 @@ export function deriveRequestId(draft: PostDraft | CommentDraft): string {
 
 function getAttachmentError(
   { type }: PostDraft,
-  { brew, bag }: DraftAttachment,
+  { brew, bag, catalogCoffee }: DraftAttachment,
 ): string | undefined {
   if (type === 'experience' && brew === undefined) {
     return 'Choose the brew you want to share.';
   }
-  if (type === 'preview' && bag === undefined) {
+  if (type === 'preview' && (bag ?? catalogCoffee) === undefined) {
     return 'Choose the coffee you want to preview.';
   }
   if (brew?.rejection ?? bag?.rejection) {

@@ -14,7 +14,7 @@ export type BagFormControl = Control<BagFormValues, unknown, BagDetails>;
 interface BagFormOptions {
   draftKey: string;
   initialValues: BagFormValues;
-  shouldRestoreDraft?: boolean;
+  unsavedValues?: BagFormValues;
 }
 
 /** The form behind Coffee review and Edit bag. */

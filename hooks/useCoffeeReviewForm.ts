@@ -8,12 +8,12 @@ import { useBagForm, type BagForm } from './useBagForm';
 export function useCoffeeReviewForm(scans: BagScans, sourceBag: BagRecord | undefined): BagForm {
   const frontResult = scans.front?.result;
   const backResult = scans.back?.result;
+  const initialValues = toBagFormValues({ ...sourceBag, roastDate: null });
+  const frontValues = frontResult ? getScannedValues(frontResult) : initialValues;
   const bagForm = useBagForm({
     draftKey: sourceBag ? `bag:copy:${sourceBag.id}` : 'bag:new',
-    initialValues: frontResult
-      ? getScannedValues(frontResult)
-      : toBagFormValues({ ...sourceBag, roastDate: null }),
-    shouldRestoreDraft: scans.front === null,
+    initialValues,
+    unsavedValues: scans.front ? frontValues : undefined,
   });
   const { form } = bagForm;
   const scannedValuesRef = useRef(toBagFormValues({}));

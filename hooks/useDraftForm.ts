@@ -6,7 +6,7 @@ import {
   type UseFormProps,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { ZodType } from 'zod';
+import { z, type ZodType } from 'zod';
 import { useDraft } from './useDraft';
 
 interface DraftFormOptions<Values extends FieldValues, Output> extends Pick<
@@ -17,8 +17,8 @@ interface DraftFormOptions<Values extends FieldValues, Output> extends Pick<
   /** Checks the shape of a stored draft, whose values need not be valid. */
   draftSchema: ZodType<Values>;
   initialValues: Values & DefaultValues<Values>;
-  /** False when `initialValues` are newer than any draft. */
-  shouldRestoreDraft?: boolean;
+  /** Unsaved values that are newer than any draft. The form opens with them instead. */
+  unsavedValues?: Values;
 }
 
 export interface DraftForm<Values extends FieldValues, Output> {
@@ -29,32 +29,55 @@ export interface DraftForm<Values extends FieldValues, Output> {
   clearDraft: () => void;
 }
 
-/** A form that stores every change as a draft, and starts from that draft when reopened. */
+function pickChangedFields(values: FieldValues, baseValues: FieldValues): FieldValues {
+  return Object.fromEntries(
+    Object.entries(values).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[field]),
+    ),
+  );
+}
+
+/**
+ * A form that stores every change as a draft. Reopening it restores only the fields that the user
+ * changed, so an old draft cannot revert what was saved in the meantime.
+ */
 export function useDraftForm<Values extends FieldValues, Output>({
   draftKey,
   draftSchema,
   initialValues,
-  shouldRestoreDraft = true,
+  unsavedValues,
   ...formOptions
 }: DraftFormOptions<Values, Output>): DraftForm<Values, Output> {
-  const { initialDraft, saveDraft, clearDraft } = useDraft(draftKey, draftSchema);
-  const [restoredDraft, setRestoredDraft] = useState(shouldRestoreDraft ? initialDraft : null);
+  const { initialDraft, saveDraft, clearDraft } = useDraft(
+    draftKey,
+    z.object({ values: draftSchema, baseValues: draftSchema }),
+  );
+  const [baseValues] = useState(initialValues);
+  const [restoredFields, setRestoredFields] = useState(() =>
+    initialDraft && !unsavedValues
+      ? pickChangedFields(initialDraft.values, initialDraft.baseValues)
+      : {},
+  );
   const form = useForm<Values, unknown, Output>({
     ...formOptions,
-    defaultValues: { ...initialValues, ...restoredDraft },
+    defaultValues: { ...baseValues, ...restoredFields, ...unsavedValues },
   });
 
   useEffect(
     () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
-    [form, saveDraft],
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => saveDraft({ values, baseValues }),
+      }),
+    [form, saveDraft, baseValues],
   );
 
   function discardDraft(): void {
-    form.reset(initialValues);
+    form.reset(baseValues);
     clearDraft();
-    setRestoredDraft(null);
+    setRestoredFields({});
   }
 
-  return { form, isDraftRestored: restoredDraft !== null, discardDraft, clearDraft };
+  const isDraftRestored = Object.keys(restoredFields).length > 0;
+  return { form, isDraftRestored, discardDraft, clearDraft };
 }

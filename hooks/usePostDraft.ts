@@ -1,12 +1,14 @@
 import { useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import {
+  attachSubject,
   createPostDraft,
   postDraftSchema,
   validatePostDraft,
   type DraftAttachment,
   type PostDraft,
   type PostDraftErrors,
+  type PostSubject,
 } from '../domain/postDraft';
 import { pickResizedPhoto } from '../platform/pickResizedPhoto';
 import { usePlatform } from '../platform/PlatformProvider';
@@ -29,15 +31,18 @@ interface PostDraftEditor {
   publishDraft: () => Promise<void>;
 }
 
-/** Sharing a brew has its own draft, so it never replaces a post that the user began in Feed. */
-export function usePostDraft(sharedBrewId: string | null): PostDraftEditor {
+/**
+ * Each subject has its own draft, so it never replaces a post that the user began in Feed. That
+ * draft always reopens with the subject attached, even if the user had chosen another record.
+ */
+export function usePostDraft(subject: PostSubject): PostDraftEditor {
   const dispatch = useAppDispatch();
   const platform = usePlatform();
   const { crashReporter, files } = platform;
   const { draft, updateDraft, resetDraft } = useDraftState(
-    `post.${sharedBrewId ?? 'new'}`,
-    postDraftSchema,
-    () => createPostDraft(sharedBrewId),
+    `post.${subject.brewId ?? subject.coffeeId ?? 'new'}`,
+    postDraftSchema.transform(storedDraft => attachSubject(storedDraft, subject)),
+    () => createPostDraft(subject),
   );
   const attachment = useAppSelector(state => selectDraftAttachment(state, draft), shallowEqual);
   const [sendUpload] = useUploadPhotoMutation();

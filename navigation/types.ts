@@ -23,6 +23,17 @@ export interface BrewFormParams {
   postId?: string;
 }
 
+interface ComposeParams {
+  /** Shares this brew. */
+  brewId?: string;
+  /** Starts a post about this catalog coffee. */
+  coffeeId?: string;
+  /** A bag that the user scanned or typed in while Compose was open. */
+  addedBagId?: string;
+  /** A brew that the user logged while Compose was open. */
+  addedBrewId?: string;
+}
+
 /** Parameters are ids, never objects: screens read the current record from the store. */
 export type StackParamList = {
   SignIn: undefined;
@@ -37,7 +48,7 @@ export type StackParamList = {
   /** `side: 'back'` adds a second photo to the scan that Coffee review is showing. */
   Scan: { side: 'back' } | undefined;
   /** Starts from a scan, from a bag to buy again or, with neither id, empty. */
-  CoffeeReview: { scanId?: string; sourceBagId?: string } | undefined;
+  CoffeeReview: { scanId?: string; sourceBagId?: string; barcode?: string } | undefined;
   EditBag: { bagId: string };
 
   BrewForm: BrewFormParams | undefined;
@@ -46,7 +57,7 @@ export type StackParamList = {
   BagDetail: { bagId: string };
   Insights: undefined;
 
-  Compose: { brewId?: string } | undefined;
+  Compose: ComposeParams | undefined;
   PostDetail: { postId: string };
 
   Trending: undefined;

@@ -80,9 +80,17 @@ export function CoffeeScreen({ navigation, route }: ScreenProps<'Coffee'>): Reac
       <StaleDataNotice />
       <RatingSummary coffee={coffee} />
       <OwnBestBrew coffee={coffee} />
-      <SectionTitle title="Recent posts" variant="title" className="mt-1" />
+      <SectionTitle
+        title="Recent posts"
+        variant="title"
+        action={{
+          label: 'Write a post',
+          onPress: () => navigation.navigate('Compose', { coffeeId }),
+        }}
+        className="mt-1"
+      />
       {postIds.length === 0 && (
-        <Typography tone="textMuted">No posts yet. Share a brew of it to be the first.</Typography>
+        <Typography tone="textMuted">No posts yet. Share a brew or ask a question.</Typography>
       )}
       {postIds.map(postId => (
         <PostListItem key={postId} postId={postId} hasAttachment={false} />

@@ -28,12 +28,12 @@ interface AttachmentFieldProps {
   type: PostType;
   attachment: DraftAttachment;
   error: string | undefined;
-  onChange: (changes: Partial<Pick<PostDraft, 'brewId' | 'bagId'>>) => void;
+  onChange: (changes: Partial<Pick<PostDraft, 'brewId' | 'bagId' | 'coffeeId'>>) => void;
 }
 
 export function AttachmentField({
   type,
-  attachment: { brew, bag },
+  attachment: { brew, bag, catalogCoffee },
   error,
   onChange,
 }: AttachmentFieldProps): ReactElement {
@@ -41,6 +41,7 @@ export function AttachmentField({
   const today = useToday();
   const bags = useRecentBags();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const coffee = bag ?? catalogCoffee;
   const attachesBrew = type === 'experience';
   const closePicker = (): void => setIsPickerVisible(false);
 
@@ -51,13 +52,13 @@ export function AttachmentField({
 
   return (
     <View className="gap-2">
-      {bag ? (
+      {coffee ? (
         <Card padding="small">
           <CoffeeRow
-            coffee={bag}
+            coffee={coffee}
             subtitle={joinDetails([
-              bag.roasterName,
-              brew ? formatDay(brew.brewedAt, today) : bag.originCountry,
+              coffee.roasterName,
+              brew ? formatDay(brew.brewedAt, today) : coffee.originCountry,
             ])}
             detail={brew && formatSharedRecipe(brew)}
             onPress={openPicker}
@@ -66,7 +67,9 @@ export function AttachmentField({
                 icon={X}
                 label={attachesBrew ? 'Remove brew' : 'Remove coffee'}
                 variant="plain"
-                onPress={() => onChange(attachesBrew ? { brewId: null } : { bagId: null })}
+                onPress={() =>
+                  onChange(attachesBrew ? { brewId: null } : { bagId: null, coffeeId: null })
+                }
               />
             }
           />
@@ -75,7 +78,7 @@ export function AttachmentField({
         <AttachmentPlaceholder type={type} hasError={error !== undefined} onPress={openPicker} />
       )}
       <FieldError message={error} />
-      {bag && (
+      {coffee && (
         <Notice
           variant="neutral"
           icon={Globe}
@@ -96,6 +99,7 @@ export function AttachmentField({
           selectedBagId={bag?.id}
           onSelect={({ id }) => onChange({ bagId: id })}
           onScan={() => navigation.navigate('Scan')}
+          onEnterManually={() => navigation.navigate('CoffeeReview')}
           onClose={closePicker}
         />
       )}

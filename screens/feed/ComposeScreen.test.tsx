@@ -2,9 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
 import { addPostRoutes } from '../../dev/api/postRoutes';
 import { buildBag, buildBrew } from '../../dev/testing/builders';
+import { buildRatedCoffee } from '../../dev/testing/catalogBuilders';
 import { buildPost } from '../../dev/testing/postBuilders';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '../../dev/testing/renderApp';
 import type { BrewRecord } from '../../domain/records';
+import { brewDeleted } from '../../store/records/actions';
 import { selectBagById, selectBrewById } from '../../store/records/selectors';
 
 const POST_TEXT = 'Text of my post';
@@ -140,6 +142,48 @@ describe('publishing', () => {
   });
 });
 
+describe('attachment', () => {
+  test('a bag typed in from Compose is attached', async () => {
+    const app = await composeDiscussion();
+    await pressButton(app, 'Add a coffee');
+    await pressButton(app, 'Type it in');
+    await app.user.paste(await screen.findByLabelText('Roaster'), 'Northlight');
+    await app.user.paste(screen.getByLabelText('Bean name'), 'El Mirador');
+
+    await pressButton(app, 'Save and continue');
+
+    expect(await screen.findByRole('button', { name: 'Remove coffee' })).toBeVisible();
+  });
+
+  test('a brew logged from Compose is attached', async () => {
+    const app = await renderCompose({ bags: [buildBag()] });
+    await pressButton(app, 'Choose a brew');
+    await pressButton(app, 'Log a brew');
+
+    await pressButton(app, 'Save brew');
+
+    expect(await screen.findByRole('button', { name: 'Remove brew' })).toBeVisible();
+  });
+
+  test('a post begun on the Coffee page attaches that coffee without a bag', async () => {
+    const api = createTestApi();
+    const coffee = buildRatedCoffee({ averageRating: null });
+    addPostRoutes(api, { posts: [] });
+    api.setResponse('GET /coffees/:id', { ...coffee, ratingHistogram: [], recentPosts: [] });
+    const app = await renderApp({
+      api,
+      route: { name: 'Coffee', params: { coffeeId: coffee.id } },
+    });
+    await pressButton(app, 'Write a post');
+    await app.user.paste(screen.getByLabelText('Post text'), POST_TEXT);
+
+    await pressButton(app, 'Post');
+
+    await screen.findByText('Posted');
+    expect(listSentPosts(app)).toMatchObject([{ type: 'discussion', coffeeId: coffee.id }]);
+  });
+});
+
 describe('failures', () => {
   test('names the missing text and attachment', async () => {
     const app = await renderApp({ route: { name: 'Compose' } });
@@ -218,6 +262,28 @@ describe('draft', () => {
     expect(screen.getByLabelText('Post text')).toHaveDisplayValue(POST_TEXT);
     expect(screen.getByRole('tab', { name: 'Discussion' })).toBeSelected();
     expect(screen.getByRole('button', { name: 'Your photo' })).toBeVisible();
+  });
+
+  test('of a shared brew reopens with that brew attached', async () => {
+    const brew = buildBrew();
+    const { api, platform, user } = await composeExperience(brew);
+    await user.press(screen.getByRole('button', { name: 'Remove brew' }));
+    await screen.unmountAsync();
+
+    await renderApp({ api, platform, route: { name: 'Compose', params: { brewId: brew.id } } });
+
+    expect(screen.getByRole('button', { name: 'Remove brew' })).toBeVisible();
+  });
+
+  test('of a deleted brew leaves no photo on the device', async () => {
+    const brew = buildBrew();
+    const app = await composeExperience(brew);
+    await addPhoto(app);
+    await pressButton(app, 'Close');
+
+    await act(async () => app.store.dispatch(brewDeleted(brew.id)));
+
+    expect(app.platform.files.photoFileNames.size).toBe(0);
   });
 
   test('is cleared by publishing', async () => {

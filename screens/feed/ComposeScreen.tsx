@@ -1,5 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { BareTextInput } from '../../components/BareTextInput';
 import { Button } from '../../components/Button';
@@ -30,7 +30,8 @@ const TEXT_PLACEHOLDERS: Record<PostType, string> = {
 };
 
 export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): ReactElement {
-  const editor = usePostDraft(route.params?.brewId ?? null);
+  const { addedBagId, addedBrewId, ...subject } = route.params ?? {};
+  const editor = usePostDraft(subject);
   const { draft, attachment, errors, updateDraft } = editor;
   const { isRunning: isPublishing, runAction } = useOnlineAction();
   const { showToast, hideToast } = useToast();
@@ -39,6 +40,18 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
 
   // After an edit, the Retry of an earlier failure would publish the old draft.
   useEffect(() => hideToast(), [draft, hideToast]);
+
+  const attachAddedRecord = useEffectEvent(updateDraft);
+  useEffect(() => {
+    if (addedBagId !== undefined) {
+      attachAddedRecord({ bagId: addedBagId });
+    }
+  }, [addedBagId]);
+  useEffect(() => {
+    if (addedBrewId !== undefined) {
+      attachAddedRecord({ brewId: addedBrewId });
+    }
+  }, [addedBrewId]);
 
   function publishDraft(): void {
     runAction(async () => {

@@ -19,6 +19,7 @@ import { useBrewForm } from '../../hooks/useBrewForm';
 import { useBrewSuggestions } from '../../hooks/useBrewSuggestions';
 import { useRecentBags } from '../../hooks/useRecentBags';
 import type { ScreenProps } from '../../navigation/types';
+import { useOpenerName } from '../useOpenerName';
 
 interface BrewFormProps {
   header: ReactNode;
@@ -29,12 +30,23 @@ interface BrewFormProps {
 
 export function BrewForm({ header, source, addedBagId }: BrewFormProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'BrewForm'>['navigation']>();
-  const form = useBrewForm(source, brewId => navigation.popTo('BrewDetail', { brewId }));
+  const openerName = useOpenerName();
+  const form = useBrewForm(source, showSavedBrew);
   const { control, values } = form;
   const { bestBrew, suggestedTags } = useBrewSuggestions(values.bagId, values.method);
   const bags = useRecentBags();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const savedBrew = source.kind === 'edit' ? source.brew : undefined;
+
+  function showSavedBrew(brewId: string): void {
+    if (openerName === 'Compose' && savedBrew === undefined) {
+      navigation.popTo('Compose', { addedBrewId: brewId }, { merge: true });
+    } else if (openerName === 'BrewDetail') {
+      navigation.popTo('BrewDetail', { brewId });
+    } else {
+      navigation.replace('BrewDetail', { brewId });
+    }
+  }
 
   const selectAddedBag = useEffectEvent(form.selectBag);
   useEffect(() => {

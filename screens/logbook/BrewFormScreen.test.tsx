@@ -107,7 +107,7 @@ describe('defaults', () => {
     await screen.findByLabelText('Roaster');
     await fillField('Roaster', 'Small Hours');
     await fillField('Bean name', 'Gatomboya AA');
-    await app.user.press(getButton('Save and log a brew'));
+    await app.user.press(getButton('Save and continue'));
 
     expect(await saveBrew(app)).toMatchObject({ id: gujiBrew.id });
     expect(screen.getByRole('heading', { name: 'Gatomboya AA' })).toBeOnTheScreen();
@@ -178,6 +178,16 @@ describe('fields', () => {
     await app.user.press(getButton('Done'));
 
     expect(await saveBrew(app)).toMatchObject({ tags: ['Berry', 'Fig'] });
+  });
+
+  test('typed flavours are kept when their sheet is dismissed', async () => {
+    const app = await renderForm();
+    await app.user.press(getButton('More flavours'));
+    await fillField('Your own flavours', 'Fig');
+
+    await app.user.press(screen.getByLabelText('Dismiss', { includeHiddenElements: true }));
+
+    expect(await saveBrew(app)).toMatchObject({ tags: ['Fig'] });
   });
 
   test('a chosen date is saved', async () => {

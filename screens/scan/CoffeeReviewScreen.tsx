@@ -12,8 +12,11 @@ import { useBagScans } from '../../hooks/useBagScans';
 import { useCoffeeReviewForm } from '../../hooks/useCoffeeReviewForm';
 import { useSaveReviewedBag } from '../../hooks/useSaveReviewedBag';
 import type { ScreenProps } from '../../navigation/types';
+import { useOpenerName } from '../useOpenerName';
 import { BagFormFields } from './BagFormFields';
 import { CoffeeMatches } from './CoffeeMatches';
+import { CoffeeReviewFooter, type ReviewDestination } from './CoffeeReviewFooter';
+import { DiscardScanSheet } from './DiscardScanSheet';
 import { ScanProblemNotice } from './ScanProblemNotice';
 import { ScanSummary } from './ScanSummary';
 
@@ -24,26 +27,40 @@ export function CoffeeReviewScreen({
   const scans = useBagScans(route.params?.scanId);
   const sourceBag = useBag(route.params?.sourceBagId);
   const { front, back } = scans;
-  const barcode = front?.barcode ?? back?.barcode ?? null;
+  const barcode = front?.barcode ?? back?.barcode ?? route.params?.barcode ?? null;
   const scanResults = [front, back].flatMap(scan => (scan?.result?.hasText ? [scan.result] : []));
   const { form, isDraftRestored, discardDraft, clearDraft } = useCoffeeReviewForm(scans, sourceBag);
   const saveBag = useSaveReviewedBag(front, barcode, sourceBag);
   const { showToast } = useToast();
+  const openerName = useOpenerName();
+  const openForm = openerName === 'BrewForm' || openerName === 'Compose' ? openerName : null;
 
-  const submitForm = form.handleSubmit(async details => {
-    try {
-      const bagId = await saveBag(details);
-      clearDraft();
-      navigation.popTo('BrewForm', { bagId });
-    } catch {
-      showToast({ variant: 'error', message: "We couldn't save the photo. Is your phone full?" });
+  function showSavedBag(destination: ReviewDestination, bagId: string): void {
+    if (destination === 'Compose') {
+      navigation.popTo('Compose', { addedBagId: bagId }, { merge: true });
+    } else if (destination === openerName) {
+      navigation.popTo(destination, { bagId });
+    } else {
+      navigation.replace(destination, { bagId });
     }
-  });
+  }
+
+  function submitForm(destination: ReviewDestination): void {
+    void form.handleSubmit(async details => {
+      try {
+        const bagId = await saveBag(details);
+        clearDraft();
+        showSavedBag(destination, bagId);
+      } catch {
+        showToast({ variant: 'error', message: "We couldn't save the photo. Is your phone full?" });
+      }
+    })();
+  }
 
   function submitMatch(match: CoffeeMatch): void {
     const names = { roasterName: match.roasterName, beanName: match.beanName };
     form.reset(fillEmptyFields({ ...form.getValues(), ...names }, toBagFormValues(match)));
-    void submitForm();
+    submitForm(openForm ?? 'BrewForm');
   }
 
   // Matches that appear while the user types the names must not move those fields.
@@ -58,10 +75,10 @@ export function CoffeeReviewScreen({
         <NavigationBar title={front ? 'Check the details' : 'New bag'} onBack={navigation.goBack} />
       }
       footer={
-        <Button
-          label="Save and log a brew"
-          loading={form.formState.isSubmitting}
-          onPress={() => void submitForm()}
+        <CoffeeReviewFooter
+          openForm={openForm}
+          isSaving={form.formState.isSubmitting}
+          onSave={submitForm}
         />
       }
     >
@@ -91,6 +108,7 @@ export function CoffeeReviewScreen({
           onPress={() => navigation.navigate('Scan', { side: 'back' })}
         />
       )}
+      {front && <DiscardScanSheet onDiscard={clearDraft} />}
     </Screen>
   );
 }

@@ -74,6 +74,29 @@ describe('camera', () => {
     ]);
   });
 
+  test("a library photo is sent without the camera's barcode", async () => {
+    const { pressButton, api } = await renderScan();
+    fireEvent(screen.getByTestId('camera'), 'barcodeRead', '4006381333931');
+
+    await pressButton('Photos');
+    await screen.findByLabelText('Roaster');
+
+    expect(api.listRequests('POST /scans')[0]?.body).not.toHaveProperty('barcode');
+  });
+
+  test('a typed bag keeps the barcode that the camera read', async () => {
+    const { pressButton, store, user } = await renderScan();
+    fireEvent(screen.getByTestId('camera'), 'barcodeRead', '4006381333931');
+    await pressButton('Type it');
+    await user.paste(await screen.findByLabelText('Roaster'), 'Northlight');
+    await user.paste(screen.getByLabelText('Bean name'), 'El Mirador');
+
+    await pressButton('Save and log a brew');
+    await screen.findByRole('heading', { name: 'New brew' });
+
+    expect(selectBags(store.getState())).toMatchObject([{ barcode: '4006381333931' }]);
+  });
+
   test('Cancel returns to the camera and ignores the response', async () => {
     const { pressButton, api } = await renderScan();
     const releaseResponses = api.holdResponses('POST /scans');
@@ -177,6 +200,35 @@ describe('a successful scan', () => {
     await pressButton('Take photo');
 
     expect(await screen.findByDisplayValue('Kibira Hill')).toBeVisible();
+  });
+
+  test('going back keeps the scan unless the user discards it', async () => {
+    const { pressButton } = await renderScan();
+    await pressButton('Take photo');
+    await pressButton('Back');
+
+    await pressButton('Keep it');
+
+    expect(await screen.findByLabelText('Roaster')).toHaveDisplayValue('Small Hours');
+  });
+
+  test('discarding the scan returns to the logbook', async () => {
+    const { pressButton } = await renderScan();
+    await pressButton('Take photo');
+    await pressButton('Back');
+
+    await pressButton('Discard scan');
+
+    expect(await screen.findByText('No brews yet')).toBeVisible();
+  });
+
+  test('Save only opens the bag instead of a new brew', async () => {
+    const { pressButton } = await renderScan();
+    await pressButton('Take photo');
+
+    await pressButton('Save only');
+
+    expect(await screen.findByText('Nothing brewed yet')).toBeVisible();
   });
 
   test('the saved bag keeps the barcode and the photo', async () => {

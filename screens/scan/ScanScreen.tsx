@@ -18,10 +18,13 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactEle
   const [barcode, setBarcode] = useState<string | null>(null);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
-  async function scanPhotoFrom(getPhotoUri: () => Promise<string | null>): Promise<void> {
+  async function scanPhotoFrom(
+    getPhotoUri: () => Promise<string | null>,
+    photoBarcode: string | null,
+  ): Promise<void> {
     try {
       const photoUri = await getPhotoUri();
-      const scan = photoUri === null ? null : await scanPhoto(photoUri, barcode);
+      const scan = photoUri === null ? null : await scanPhoto(photoUri, photoBarcode);
       if (scan !== null) {
         openCoffeeReview(side === 'front' ? { scanId: scan.id } : {});
       }
@@ -31,15 +34,16 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactEle
   }
 
   // popTo returns to the review that opened this screen, or else replaces this screen with one.
-  function openCoffeeReview(params: { scanId?: string }): void {
+  function openCoffeeReview(params: { scanId?: string; barcode?: string }): void {
     navigation.popTo('CoffeeReview', params, { merge: true });
   }
 
   const actions = {
     title: TITLES[side],
     onClose: navigation.goBack,
-    onPickPhoto: (): void => void scanPhotoFrom(photoPicker.pickPhoto),
-    onEnterManually: (): void => openCoffeeReview({}),
+    // A library photo can show another bag than the one whose barcode the camera read.
+    onPickPhoto: (): void => void scanPhotoFrom(photoPicker.pickPhoto, null),
+    onEnterManually: (): void => openCoffeeReview(barcode === null ? {} : { barcode }),
   };
 
   if (pendingPhotoUri !== null) {
@@ -69,7 +73,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>): ReactEle
       {...actions}
       hasBarcode={barcode !== null}
       onBarcodeRead={setBarcode}
-      onCapture={scanPhotoFrom}
+      onCapture={capturePhoto => scanPhotoFrom(capturePhoto, barcode)}
       onCameraError={() => setHasCameraFailed(true)}
     />
   );

@@ -34,14 +34,24 @@ function findPhotoFileNames(value: unknown): string[] {
     : Object.values(value).flatMap(findPhotoFileNames);
 }
 
+/** Removes the drafts whose key satisfies `isRemoved`, and deletes their photos. */
+export async function removeDrafts(
+  platform: PlatformServices,
+  userId: string,
+  isRemoved: (key: string) => boolean,
+): Promise<void> {
+  const drafts = openUserStorage(platform, userId, 'drafts');
+  const keys = drafts.listKeys().filter(isRemoved);
+  const photoFileNames = keys.flatMap(key => findPhotoFileNames(readJson(drafts, key)));
+  keys.forEach(key => drafts.removeKey(key));
+  await Promise.all(photoFileNames.map(fileName => platform.files.deletePhoto(fileName)));
+}
+
 /** Removes the user's records, caches, and drafts with their photos. */
 export async function clearUserStorage(platform: PlatformServices, userId: string): Promise<void> {
-  const drafts = openUserStorage(platform, userId, 'drafts');
-  const fileNames = drafts.listKeys().flatMap(key => findPhotoFileNames(readJson(drafts, key)));
-  drafts.clearAll();
   openUserStorage(platform, userId, 'records').clearAll();
   await Promise.all([
     clearUserCaches(platform, userId),
-    ...fileNames.map(fileName => platform.files.deletePhoto(fileName)),
+    removeDrafts(platform, userId, () => true),
   ]);
 }

@@ -23,8 +23,8 @@ function syncAttachment(draft: PostDraft): AppThunk<Promise<Pick<NewPost, 'brewI
         `sync rejected the attachment of draft ${draft.id}`,
       );
     }
-    const { brew, bag } = attachment;
-    return brew ? { brewId: brew.id } : { coffeeId: bag?.coffeeId ?? undefined };
+    const { brew, bag, catalogCoffee } = attachment;
+    return brew ? { brewId: brew.id } : { coffeeId: bag?.coffeeId ?? catalogCoffee?.id };
   };
 }
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { DraftAttachment, PostDraft } from '../../domain/postDraft';
-import type { Post } from '../../services/api/generated';
+import { generatedApi, type Post } from '../../services/api/generated';
 import type { FeedSnapshot } from '../../services/persistence/feedStorage';
 import { selectBagById, selectBrewById } from '../records/selectors';
 import type { RootState } from '../types';
@@ -75,9 +75,17 @@ export function selectVisiblePostIds(state: RootState): string[] {
 
 /** Returns the records that the draft's type attaches. Either may have been deleted since. */
 export function selectDraftAttachment(state: RootState, draft: PostDraft): DraftAttachment {
-  if (draft.type !== 'experience') {
-    return { bag: draft.bagId === null ? undefined : selectBagById(state, draft.bagId) };
+  if (draft.type === 'experience') {
+    const brew = draft.brewId === null ? undefined : selectBrewById(state, draft.brewId);
+    return { brew, bag: brew && selectBagById(state, brew.bagId) };
   }
-  const brew = draft.brewId === null ? undefined : selectBrewById(state, draft.brewId);
-  return { brew, bag: brew && selectBagById(state, brew.bagId) };
+  if (draft.bagId !== null) {
+    return { bag: selectBagById(state, draft.bagId) };
+  }
+  if (draft.coffeeId !== null) {
+    // The Coffee page below Compose keeps this response cached.
+    const selectCoffeeQuery = generatedApi.endpoints.getCoffee.select({ id: draft.coffeeId });
+    return { catalogCoffee: selectCoffeeQuery(state).data };
+  }
+  return {};
 }

@@ -6,6 +6,7 @@ import {
   saveTableChanges,
   type TableChanges,
 } from '../../services/persistence/recordStorage';
+import { removeDrafts } from '../../services/persistence/userCleanup';
 import { openUserStorage } from '../../services/persistence/userStorage';
 import { listRecords, type RecordsState } from './state';
 
@@ -73,4 +74,10 @@ export function saveRecordChanges(
   }
 
   deleteUnusedPhotos(platform, listPhotoFileNames([...bags.outdated, ...brews.outdated]), next);
+  if (tombstones.written.length > 0) {
+    // The key of a draft that belongs to a record ends with that record's id.
+    removeDrafts(platform, userId, key =>
+      tombstones.written.some(({ id }) => key.endsWith(id)),
+    ).catch(platform.crashReporter.reportError);
+  }
 }

@@ -51,6 +51,11 @@ export function TagsField({ control, suggestedTags }: TagsFieldProps): ReactElem
     }
   }
 
+  function dismissSheet(): void {
+    addTypedTags();
+    setIsSheetVisible(false);
+  }
+
   function renderChips(suggestionCount: number): ReactElement[] {
     return listTagChoices(suggestedTags.slice(0, suggestionCount), tags).map(tag => (
       <Chip
@@ -70,11 +75,7 @@ export function TagsField({ control, suggestedTags }: TagsFieldProps): ReactElem
         <Chip label="More" aria-label="More flavours" onPress={() => setIsSheetVisible(true)} />
       </ChipGroup>
       {!isSheetVisible && <FieldError message={error} />}
-      <BottomSheet
-        visible={isSheetVisible}
-        title="Flavours"
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <BottomSheet visible={isSheetVisible} title="Flavours" onClose={dismissSheet}>
         <TextField
           label="Your own flavours"
           placeholder="Apricot, brown sugar"
