@@ -123,7 +123,7 @@ func TestExportThatFailsMidwayIsNotDeliveredAsComplete(t *testing.T) {
 	server := apitest.NewServer(t)
 	user := server.CreateTestUser(t)
 	user.Sync(t, api.SyncRequest{Brews: apitest.BuildBrews(user.CreateBag(t, "Ridge Roasters", "Guji").ID, 200)})
-	server.Exec(t, "ALTER TABLE comments RENAME TO unreadable_comments")
+	server.DropTable(t, "comments")
 
 	_, err := user.ExportAccountWithResponse(t.Context())
 

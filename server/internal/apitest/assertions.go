@@ -54,6 +54,7 @@ func AssertFieldError(t testing.TB, field string, code api.FieldErrorCode, body 
 }
 
 // Exec runs an SQL statement, to arrange state that no operation can create, such as old rows.
+// It must not change the schema, because later tests reuse the database.
 func (s *Server) Exec(t testing.TB, statement string, arguments ...any) {
 	t.Helper()
 	require.NoError(t, s.DB.Exec(statement, arguments...).Error)

@@ -5,13 +5,11 @@ import (
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
-	"errors"
 	"fmt"
 	"io/fs"
 	"net/url"
 	"os"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -23,117 +21,107 @@ import (
 )
 
 const (
-	defaultDatabaseURL = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
-	postgresHint       = "tests need PostgreSQL: start it, or set DATABASE_URL to a role that may create databases"
+	defaultDatabaseURL  = "postgres://postgres@127.0.0.1:5432/postgres?sslmode=disable"
+	maintenanceDatabase = "postgres"
+	postgresHint        = "tests need PostgreSQL: start it, or set DATABASE_URL to a role that may create databases"
 )
 
 // CreateEmptyDatabase returns the URL of a new database without tables, dropped when the test ends.
 func CreateEmptyDatabase(t testing.TB) string {
 	t.Helper()
-	return cloneDatabase(t, "template0")
+	name := "peaberry_test_" + strings.ToLower(rand.Text())
+	maintenance := connectToDatabase(t, maintenanceDatabase)
+	executeStatement(t, maintenance, "CREATE DATABASE "+name)
+	t.Cleanup(func() { executeStatement(t, maintenance, "DROP DATABASE "+name) })
+	return buildDatabaseURL(t, name)
 }
 
-// CreateMigratedDatabase returns the URL of a new database with the current schema, dropped when the test ends.
-func CreateMigratedDatabase(t testing.TB) string {
+// DropTable makes the queries on table fail. The next test that acquires this database rebuilds it.
+func (s *Server) DropTable(t testing.TB, table string) {
 	t.Helper()
-	templateName, err := findOrCreateTemplate()
-	require.NoError(t, err, postgresHint)
-	return cloneDatabase(t, templateName)
+	s.Exec(t, "COMMENT ON DATABASE "+s.DB.Migrator().CurrentDatabase()+" IS NULL")
+	s.Exec(t, "DROP TABLE "+table+" CASCADE")
 }
 
-func cloneDatabase(t testing.TB, templateName string) string {
+// acquireDatabase returns the URL of a migrated database without rows, which no other test uses
+// until this one ends. Tests reuse numbered databases, because DROP DATABASE forces a checkpoint
+// that takes longer than most tests. A database's comment holds the hash of its migrations.
+func acquireDatabase(t testing.TB) string {
 	t.Helper()
-	name := generateDatabaseName()
-	require.NoError(t, executeStatement("CREATE DATABASE "+name+" TEMPLATE "+templateName), postgresHint)
-	t.Cleanup(func() { assert.NoError(t, executeStatement("DROP DATABASE "+name)) })
-	databaseURL, err := buildDatabaseURL(name)
+	maintenance := connectToDatabase(t, maintenanceDatabase)
+	name := lockUnusedName(t, maintenance)
+	isCurrent := executeStatement(t, maintenance,
+		"SELECT FROM pg_database WHERE datname = $1 AND shobj_description(oid, 'pg_database') = $2", name, hashMigrations()) > 0
+	if isCurrent {
+		deleteAllRows(t, name)
+	} else {
+		rebuildDatabase(t, maintenance, name)
+	}
+	return buildDatabaseURL(t, name)
+}
+
+// lockUnusedName takes an advisory lock, which also excludes other processes and ends with the connection.
+func lockUnusedName(t testing.TB, maintenance *pgx.Conn) string {
+	t.Helper()
+	for index := 0; ; index++ {
+		name := fmt.Sprintf("peaberry_test_%d", index)
+		if executeStatement(t, maintenance, "SELECT WHERE pg_try_advisory_lock(hashtext($1))", name) > 0 {
+			return name
+		}
+	}
+}
+
+func rebuildDatabase(t testing.TB, maintenance *pgx.Conn, name string) {
+	t.Helper()
+	executeStatement(t, maintenance, "DROP DATABASE IF EXISTS "+name)
+	executeStatement(t, maintenance, "CREATE DATABASE "+name)
+	executeStatement(t, maintenance, "ALTER DATABASE "+name+" SET synchronous_commit = off")
+	_, err := database.Migrate(t.Context(), buildDatabaseURL(t, name))
 	require.NoError(t, err)
-	return databaseURL
+	executeStatement(t, maintenance, "COMMENT ON DATABASE "+name+" IS '"+hashMigrations()+"'")
 }
 
-// findOrCreateTemplate returns the name of a migrated database to clone, which is much faster than
-// migrating. The name holds a hash of the migrations, so test runs share it until they change.
-var findOrCreateTemplate = sync.OnceValues(func() (string, error) {
-	hash, err := hashMigrations()
-	if err != nil {
-		return "", err
-	}
-	name := "peaberry_template_" + hash
-	return name, useMaintenanceConnection(func(ctx context.Context, connection *pgx.Conn) error {
-		// The test binaries of several packages start together. Disconnecting releases the lock.
-		if _, err := connection.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", name); err != nil {
-			return err
-		}
-		result, err := connection.Exec(ctx, "SELECT FROM pg_database WHERE datname = $1", name)
-		if err != nil || result.RowsAffected() > 0 {
-			return err
-		}
-		return createTemplate(ctx, name)
-	})
-})
-
-// createTemplate migrates under a temporary name, so an interrupted run leaves no incomplete template.
-func createTemplate(ctx context.Context, name string) error {
-	temporaryName := generateDatabaseName()
-	temporaryURL, err := buildDatabaseURL(temporaryName)
-	if err != nil {
-		return err
-	}
-	if err := executeStatement("CREATE DATABASE " + temporaryName); err != nil {
-		return err
-	}
-	if _, err := database.Migrate(ctx, temporaryURL); err != nil {
-		return errors.Join(err, executeStatement("DROP DATABASE "+temporaryName))
-	}
-	return executeStatement("ALTER DATABASE " + temporaryName + " RENAME TO " + name)
+// deleteAllRows uses one statement, so that foreign keys are checked after every table is empty.
+// TRUNCATE would be slower, because it recreates each index file.
+func deleteAllRows(t testing.TB, name string) {
+	t.Helper()
+	connection := connectToDatabase(t, name)
+	var deletions string
+	require.NoError(t, connection.QueryRow(t.Context(), `
+		SELECT string_agg(format('deleted_%1$s AS (DELETE FROM %1$I)', tablename), ', ')
+		FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'goose_db_version'`).Scan(&deletions))
+	executeStatement(t, connection, "WITH "+deletions+" SELECT")
+	require.NoError(t, connection.Close(t.Context()))
 }
 
-func hashMigrations() (string, error) {
-	fileNames, err := fs.Glob(migrations.Files, "*.sql")
-	if err != nil {
-		return "", err
-	}
+func hashMigrations() string {
 	hash := sha256.New()
-	for _, fileName := range fileNames {
-		content, err := migrations.Files.ReadFile(fileName)
-		if err != nil {
-			return "", err
-		}
-		hash.Write(content)
+	for _, fileName := range Must(fs.Glob(migrations.Files, "*.sql")) {
+		hash.Write(Must(migrations.Files.ReadFile(fileName)))
 	}
-	return fmt.Sprintf("%.8x", hash.Sum(nil)), nil
+	return fmt.Sprintf("%x", hash.Sum(nil))
 }
 
-func generateDatabaseName() string {
-	return "peaberry_test_" + strings.ToLower(rand.Text())
-}
-
-// buildDatabaseURL keeps the server and role of DATABASE_URL. Tests never open the database that it names.
-func buildDatabaseURL(name string) (string, error) {
+// buildDatabaseURL keeps only the server, role and options of DATABASE_URL.
+func buildDatabaseURL(t testing.TB, name string) string {
+	t.Helper()
 	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
-	if err != nil {
-		return "", errors.New("DATABASE_URL is not a valid URL")
-	}
+	require.NoError(t, err, postgresHint)
 	databaseURL.Path = "/" + name
-	return databaseURL.String(), nil
+	return databaseURL.String()
 }
 
-func executeStatement(statement string) error {
-	return useMaintenanceConnection(func(ctx context.Context, connection *pgx.Conn) error {
-		_, err := connection.Exec(ctx, statement)
-		return err
-	})
+func connectToDatabase(t testing.TB, name string) *pgx.Conn {
+	t.Helper()
+	connection, err := pgx.Connect(t.Context(), buildDatabaseURL(t, name))
+	require.NoError(t, err, postgresHint)
+	t.Cleanup(func() { assert.NoError(t, connection.Close(context.Background())) })
+	return connection
 }
 
-func useMaintenanceConnection(use func(context.Context, *pgx.Conn) error) error {
-	maintenanceURL, err := buildDatabaseURL("postgres")
-	if err != nil {
-		return err
-	}
-	ctx := context.Background()
-	connection, err := pgx.Connect(ctx, maintenanceURL)
-	if err != nil {
-		return err
-	}
-	return errors.Join(use(ctx, connection), connection.Close(ctx))
+func executeStatement(t testing.TB, connection *pgx.Conn, statement string, arguments ...any) (rowCount int64) {
+	t.Helper()
+	result, err := connection.Exec(context.Background(), statement, arguments...)
+	require.NoError(t, err, postgresHint)
+	return result.RowsAffected()
 }

@@ -49,7 +49,7 @@ type Option func(*config.Config)
 func NewConfig(t testing.TB) config.Config {
 	t.Helper()
 	return config.Config{
-		Database:                 config.Database{URL: CreateMigratedDatabase(t), MaxConnections: maxConnections},
+		Database:                 config.Database{URL: acquireDatabase(t), MaxConnections: maxConnections},
 		RedisURL:                 getRedisURL(),
 		RedisNamespace:           createRedisNamespace(t),
 		JWTSecret:                rand.Text() + rand.Text(),

@@ -87,7 +87,7 @@ func TestInternalErrorIsLoggedButNotRevealed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	user := server.CreateTestUser(t)
-	server.Exec(t, "DROP TABLE brew_tombstones")
+	server.DropTable(t, "brew_tombstones")
 
 	response := apitest.Must(user.SyncLogbookWithResponse(t.Context(), api.SyncRequest{}))
 
