@@ -3,25 +3,10 @@ import type { PlatformServices } from '../../platform/platformServices';
 import { readJson } from './json';
 import { openUserStorage } from './userStorage';
 
-const TEMPORARY_FILE_KEY_PREFIX = 'temporaryFile/';
-
-/** Makes `clearUserCaches` delete the file at `uri`. */
-export function trackTemporaryFile(platform: PlatformServices, userId: string, uri: string): void {
-  openUserStorage(platform, userId, 'cache').setString(TEMPORARY_FILE_KEY_PREFIX + uri, uri);
-}
-
 /** Removes the user's cached values, temporary files and downloaded images. */
 export async function clearUserCaches(platform: PlatformServices, userId: string): Promise<void> {
-  const cache = openUserStorage(platform, userId, 'cache');
-  const fileUris = cache
-    .listKeys()
-    .filter(key => key.startsWith(TEMPORARY_FILE_KEY_PREFIX))
-    .flatMap(key => cache.getString(key) ?? []);
-  cache.clearAll();
-  await Promise.all([
-    platform.imageCache.clear(),
-    ...fileUris.map(uri => platform.files.deleteTemporaryFile(uri)),
-  ]);
+  openUserStorage(platform, userId, 'cache').clearAll();
+  await Promise.all([platform.imageCache.clear(), platform.files.clearTemporaryFiles()]);
 }
 
 /** A draft refers to a persisted photo through a `fileName` property, at any depth. */
