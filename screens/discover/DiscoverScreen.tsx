@@ -22,6 +22,7 @@ export function DiscoverScreen(): ReactElement {
   const [segment, setSegment] = useState<SearchSegment>('coffees');
   const isSearching = isSearchQuery(query);
   const lists = useDiscoveryLists();
+  // Kept during a search: without it Android remounts the scroll view and drops its keyboard inset.
   const refreshControl = usePullToRefresh(lists.refresh);
 
   function changeQuery(nextQuery: string): void {
@@ -46,7 +47,7 @@ export function DiscoverScreen(): ReactElement {
     </>
   );
   return (
-    <Screen header={header} refreshControl={isSearching ? undefined : refreshControl}>
+    <Screen header={header} refreshControl={refreshControl}>
       {/* The key drops the results of the previous segment. */}
       {isSearching ? (
         <SearchResults key={segment} query={query} segment={segment} />
