@@ -37,9 +37,12 @@ type Export struct {
 func (s *Service) Export(ctx context.Context, userID uuid.UUID) Export {
 	db := s.db.WithContext(ctx)
 	bags := db.Where("user_id = ? AND deleted_at IS NULL", userID)
-	brews := db.Table("brews").Select("brews.*, bags.roaster_name, bags.bean_name").
-		Joins("JOIN bags ON bags.user_id = brews.user_id AND bags.id = brews.bag_id").
-		Where("brews.user_id = ?", userID)
+	// LIMIT forces one lookup per brew. With a plain join, PostgreSQL can choose to join and sort
+	// all remaining brews for every page.
+	brews := db.Table("brews").Select("brews.*, bag.*").Where("brews.user_id = ?", userID).Joins(`
+		CROSS JOIN LATERAL (
+			SELECT roaster_name, bean_name FROM bags WHERE user_id = brews.user_id AND id = brews.bag_id LIMIT 1
+		) AS bag`)
 	posts := db.Where("author_id = ? AND deleted_at IS NULL", userID)
 	comments := db.Where("author_id = ? AND deleted_at IS NULL", userID)
 	return Export{
