@@ -35,7 +35,7 @@ CREATE INDEX posts_brew_id_idx ON posts (author_id, brew_id) WHERE brew_id IS NO
 CREATE INDEX posts_coffee_id_idx ON posts (coffee_id, created_at, id) WHERE coffee_id IS NOT NULL;
 CREATE INDEX posts_photo_key_idx ON posts (photo_key) WHERE photo_key IS NOT NULL;
 CREATE INDEX posts_timeline_idx ON posts (created_at, id) WHERE status = 'visible';
-CREATE INDEX posts_ranking_idx ON posts (engagement_tier, created_at) WHERE status = 'visible';
+CREATE INDEX posts_ranking_idx ON posts (engagement_tier, created_at) INCLUDE (author_id) WHERE status = 'visible';
 CREATE INDEX posts_moderated_idx ON posts (moderated_at) WHERE moderation = 'hidden';
 
 CREATE TABLE comments (

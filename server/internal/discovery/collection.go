@@ -48,7 +48,7 @@ func queryCollections(db *gorm.DB) *gorm.DB {
 }
 
 func queryCurrentCollections(db *gorm.DB, localDate time.Time) *gorm.DB {
-	return queryCollections(db).Where("CAST(? AS date) BETWEEN starts_on AND ends_on", localDate.Format(time.DateOnly))
+	return queryCollections(db).Where("CAST(? AS date) BETWEEN starts_on AND ends_on", localDate)
 }
 
 // listNonEmptyCollections is listCollections without those that have no coffee to show.

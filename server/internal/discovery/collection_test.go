@@ -21,7 +21,9 @@ func TestCollectionIsShownFromItsFirstToItsLastLocalDate(t *testing.T) {
 	write.StartsOn, write.EndsOn = parseDate("2030-12-01"), parseDate("2031-02-28")
 	collection := curator.CreateCollection(t, write)
 
-	isShownByDate := map[string]bool{"2030-11-30": false, "2030-12-01": true, "2031-02-28": true, "2031-03-01": false}
+	isShownByDate := map[string]bool{
+		"0000-01-01": false, "2030-11-30": false, "2030-12-01": true, "2031-02-28": true, "2031-03-01": false,
+	}
 	for date, isShown := range isShownByDate {
 		t.Run(date, func(t *testing.T) {
 			localDate := new(parseDate(date))

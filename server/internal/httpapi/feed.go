@@ -7,6 +7,7 @@ import (
 	"peaberry/api"
 	"peaberry/internal/database"
 	"peaberry/internal/pagination"
+	"peaberry/internal/realtime"
 )
 
 func (h communityHandlers) GetFeed(
@@ -42,7 +43,11 @@ func (h communityHandlers) GetFeedChanges(
 func (h communityHandlers) OpenFeedSocket(
 	ctx context.Context, _ api.OpenFeedSocketRequestObject,
 ) (api.OpenFeedSocketResponseObject, error) {
-	return socketUpgrade{hub: h.hub, request: getHTTPRequest(ctx)}, nil
+	request := getHTTPRequest(ctx)
+	if err := realtime.CheckUpgrade(request); err != nil {
+		return nil, err
+	}
+	return socketUpgrade{hub: h.hub, request: request}, nil
 }
 
 // socketUpgrade is the response that hands the connection over to the hub.

@@ -58,6 +58,10 @@ func (s *Service) ReportComment(ctx context.Context, viewer visibility.Viewer, c
 		if err != nil {
 			return err
 		}
+		// The placeholder of a deleted account has nothing left to review.
+		if reported.Author.ID == uuid.Nil {
+			return apperror.NotFound("comment")
+		}
 		report := model.Report{PostID: reported.PostID, CommentID: &commentID, Reason: reason}
 		return insertReport(tx, viewer, reported.Author.ID, report)
 	})

@@ -111,3 +111,15 @@ func TestReportsStopAtTheHourlyLimit(t *testing.T) {
 
 	apitest.AssertErrorCode(t, api.ErrorCodeRateLimited, response.JSONDefault)
 }
+
+func TestCommentOfADeletedAccountCannotBeReported(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, commenter := server.CreateTestUser(t), server.CreateTestUser(t)
+	comment := commenter.AddComment(t, author.CreateDiscussionPost(t).ID)
+	apitest.RequireNoContent(t, apitest.Must(commenter.DeleteMeWithResponse(t.Context())))
+
+	response := apitest.Must(author.ReportCommentWithResponse(t.Context(), comment.ID, api.NewReport{Reason: api.ReportReasonSpam}))
+
+	apitest.AssertErrorCode(t, api.ErrorCodeNotFound, response.JSONDefault)
+}

@@ -52,6 +52,15 @@ func TestSocketRefusesAFirstMessageWithoutASession(t *testing.T) {
 	}
 }
 
+func TestSocketRefusesAPlainHTTPRequest(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+
+	response := apitest.Must(server.Guest.OpenFeedSocketWithResponse(t.Context()))
+
+	apitest.AssertErrorCode(t, api.ErrorCodeInvalidRequest, response.JSONDefault)
+}
+
 func TestSignOutClosesTheSessionsSocketOnAnotherInstance(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -34,6 +34,14 @@ var upgrader = websocket.Upgrader{
 	CheckOrigin: func(*http.Request) bool { return true },
 }
 
+// CheckUpgrade returns an API error unless request asks for a WebSocket.
+func CheckUpgrade(request *http.Request) error {
+	if !websocket.IsWebSocketUpgrade(request) {
+		return apperror.New(api.ErrorCodeInvalidRequest, "request has no WebSocket upgrade headers")
+	}
+	return nil
+}
+
 // ServeHTTP upgrades the request to a feed socket. It returns at once, which frees the request's
 // memory for the life of the socket.
 func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {

@@ -1,8 +1,8 @@
 // Package view defines what one user may learn about another's profile, coffee, brew, post or
 // comment, and the query that reads each in one statement.
 //
-// The visibility package chooses the rows and this package the columns. Every query takes a
-// visibility.Scope, so none can be built without a rule.
+// The visibility package chooses the rows and this package the columns. Every query takes one of
+// its rules as a parameter, so none can be built unfiltered.
 package view
 
 import (
