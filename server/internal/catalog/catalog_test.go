@@ -91,7 +91,7 @@ func TestPrivateBagLeavesOnlyNameKeysInTheCatalog(t *testing.T) {
 	write := apitest.BuildBag("Ridge Roasters", "Guji")
 	write.OriginCountry, write.Barcode = new("Ethiopia"), new("012345678905")
 
-	user.CreateBrew(t, user.PushBag(t, write).ID, api.VisibilityPrivate)
+	user.Sync(t, api.SyncRequest{Bags: &[]api.BagWrite{write}, Brews: apitest.BuildBrews(write.ID, 1)})
 
 	var roaster model.Roaster
 	var coffee model.Coffee
