@@ -7,7 +7,8 @@ const now = new Date('2026-03-11T07:30:00.000Z');
 const bags = [
   buildBag({ id: 'a' }),
   buildBag({ id: 'b' }),
-  buildBag({ id: 'finished', finishedAt: now.toISOString() }),
+  buildBag({ id: 'finished', beanName: 'Tarrazú', finishedAt: now.toISOString() }),
+  buildBag({ id: 'replaced', finishedAt: now.toISOString() }),
 ];
 
 function listPages(brews: BrewRecord[]) {
@@ -82,6 +83,12 @@ test('the first page is the latest brew even when its bag is finished', () => {
   ]);
 
   expect(pages.map(page => page.key)).toEqual(['finished:pour_over']);
+});
+
+test('the first page moves to the open bag of a coffee that was bought again', () => {
+  const [page] = listPages([buildBrew({ bagId: 'replaced', grind: '12' })]);
+
+  expect(page?.template).toMatchObject({ bagId: 'a', grind: '12' });
 });
 
 test('later pages skip finished bags', () => {

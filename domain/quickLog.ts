@@ -1,5 +1,5 @@
 import type { Visibility } from '../services/api/generated';
-import { isBagOpen } from './bag';
+import { getCurrentBagId, isBagOpen } from './bag';
 import type { BagSummary } from './bagInventory';
 import { METHOD_LABELS } from './brew';
 import { getDefaultMethod, getDefaultRecipe } from './recipeDefaults';
@@ -19,6 +19,22 @@ export interface QuickLogPage {
   summary: BagSummary;
 }
 
+/** Maps the bag of `latestBrew`, if it is finished, to the open bag of the same coffee. */
+function indexSummaries(
+  summaries: readonly BagSummary[],
+  latestBrew: BrewRecord | undefined,
+): Map<string, BagSummary | undefined> {
+  const summariesByBagId = new Map<string, BagSummary | undefined>(
+    summaries.map(summary => [summary.bag.id, summary]),
+  );
+  if (latestBrew !== undefined) {
+    const bags = summaries.map(summary => summary.bag);
+    const currentBagId = getCurrentBagId(bags, latestBrew.bagId);
+    summariesByBagId.set(latestBrew.bagId, summariesByBagId.get(currentBagId));
+  }
+  return summariesByBagId;
+}
+
 /**
  * Returns the most recent bag and method pairs, each with its last recipe. The first page is always
  * the latest brew; the others belong to open bags. `brews` is ordered newest first.
@@ -27,7 +43,7 @@ export function listQuickLogPages(
   brews: readonly BrewRecord[],
   summaries: readonly BagSummary[],
 ): QuickLogPage[] {
-  const summariesByBagId = new Map(summaries.map(summary => [summary.bag.id, summary]));
+  const summariesByBagId = indexSummaries(summaries, brews[0]);
   const pages: QuickLogPage[] = [];
   for (const brew of brews) {
     const summary = summariesByBagId.get(brew.bagId);
@@ -35,7 +51,8 @@ export function listQuickLogPages(
       continue;
     }
     if (!pages.some(page => page.summary === summary && page.template.method === brew.method)) {
-      pages.push({ key: `${brew.bagId}:${brew.method}`, template: brew, summary });
+      const bagId = summary.bag.id;
+      pages.push({ key: `${bagId}:${brew.method}`, template: { ...brew, bagId }, summary });
     }
     if (pages.length === MAX_PAGE_COUNT) {
       break;
