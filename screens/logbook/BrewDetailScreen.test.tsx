@@ -31,6 +31,25 @@ test('the roast age is counted to the day of the brew', async () => {
   expect(screen.getByText('10 days off roast')).toBeOnTheScreen();
 });
 
+test('the stars open the rating for a change', async () => {
+  const { user } = await renderDetail(buildBrew({ rating: 2 }));
+
+  await user.press(screen.getByRole('button', { name: 'Change rating: 2 out of 5' }));
+
+  expect(screen.getByText('How was it?')).toBeOnTheScreen();
+});
+
+test('Back after saving a brew returns to the bag that it was started from', async () => {
+  const { user } = await renderDetail(buildBrew());
+  await user.press(screen.getByRole('button', { name: /Guji Highlands/ }));
+  await user.press(screen.getByRole('button', { name: 'New brew' }));
+  await user.press(screen.getByRole('button', { name: 'Save brew' }));
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByText('Open bag')).toBeVisible();
+});
+
 test('a confirmed deletion returns to a logbook without the brew', async () => {
   const { user } = await renderDetail(buildBrew());
   await user.press(screen.getByRole('button', { name: 'Delete' }));

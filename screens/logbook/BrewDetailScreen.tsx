@@ -21,6 +21,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { StarRating } from '../../components/StarRating';
 import { TextButton } from '../../components/TextButton';
+import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
 import { METHOD_LABELS } from '../../domain/brew';
 import { formatDayAndTime } from '../../domain/dates';
@@ -80,7 +81,13 @@ export function BrewDetailScreen({ navigation, route }: ScreenProps<'BrewDetail'
             className="-my-2.5"
           />
         ) : (
-          <StarRating rating={brew.rating} size={22} />
+          <Touchable
+            aria-label={`Change rating: ${brew.rating} out of 5`}
+            onPress={() => setVisibleSheet('rate')}
+            className="-my-2.5 justify-center"
+          >
+            <StarRating rating={brew.rating} size={22} />
+          </Touchable>
         )}
         <SyncBadge record={brew} />
       </View>

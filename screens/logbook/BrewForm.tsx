@@ -37,6 +37,8 @@ export function BrewForm({ header, source, addedBagId }: BrewFormProps): ReactEl
   const bags = useRecentBags();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const savedBrew = source.kind === 'edit' ? source.brew : undefined;
+  // The switch can be out of view, with a value from a draft or from the default visibility.
+  const isPublic = (values.visibility ?? form.initialVisibility) === 'public';
 
   function showSavedBrew(brewId: string): void {
     if (openerName === 'Compose' && savedBrew === undefined) {
@@ -58,7 +60,13 @@ export function BrewForm({ header, source, addedBagId }: BrewFormProps): ReactEl
   return (
     <Screen
       header={header}
-      footer={<Button label="Save brew" disabled={!form.canSave} onPress={form.submitForm} />}
+      footer={
+        <Button
+          label={isPublic ? 'Save brew publicly' : 'Save brew'}
+          disabled={!form.canSave}
+          onPress={form.submitForm}
+        />
+      }
     >
       {form.draftStatus === 'restored' && <DraftNotice onDiscard={form.discardDraft} />}
       {form.draftStatus === 'available' && (
