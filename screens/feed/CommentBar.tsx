@@ -29,6 +29,12 @@ export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): React
     setText(nextText);
   }
 
+  function submitComment(): void {
+    // Success shows no toast, so that of an earlier failure would stay.
+    hideToast();
+    runAction(() => sendComment().then(onSent));
+  }
+
   return (
     <>
       {countCodePoints(text) >= MIN_COUNTED_LENGTH && (
@@ -53,7 +59,7 @@ export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): React
           variant="accent"
           disabled={!isValid}
           loading={isRunning}
-          onPress={() => runAction(() => sendComment().then(onSent))}
+          onPress={submitComment}
           className="mb-px"
         />
       </View>
