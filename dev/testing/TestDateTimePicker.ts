@@ -1,8 +1,7 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { createElement, type ReactElement } from 'react';
 import type { DateTimePickerProps } from '../../platform/dateTimePicker';
 
 /** Has the test id `date-time-picker` and takes `fireEvent(picker, 'confirm', date)`. */
 export function TestDateTimePicker(props: DateTimePickerProps): ReactElement {
-  return <View testID="date-time-picker" {...props} />;
+  return createElement('DateTimePicker', { testID: 'date-time-picker', ...props });
 }

@@ -1,5 +1,4 @@
-import { useImperativeHandle, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { createElement, useImperativeHandle, useState, type ReactElement } from 'react';
 import type {
   Camera,
   CameraPermission,
@@ -32,7 +31,7 @@ export function createTestCamera(initialStatus: CameraPermissionStatus): TestCam
 
   function TestCameraView({ ref, ...props }: CameraViewProps): ReactElement {
     useImperativeHandle(ref, () => ({ capturePhoto }));
-    return <View testID="camera" {...props} />;
+    return createElement('Camera', { testID: 'camera', ...props });
   }
 
   return {
