@@ -8,7 +8,7 @@ import { Typography } from './Typography';
 
 type BadgeVariant = 'neutral' | 'accent' | 'success' | 'warning' | 'surface';
 
-const variants: Record<BadgeVariant, { className: string; tone: ColorName }> = {
+const VARIANTS: Record<BadgeVariant, { className: string; tone: ColorName }> = {
   neutral: { className: 'bg-surface-muted', tone: 'text' },
   accent: { className: 'bg-accent-muted', tone: 'accent' },
   success: { className: 'bg-success-muted', tone: 'success' },
@@ -23,7 +23,7 @@ interface BadgeProps {
 }
 
 export function Badge({ label, variant = 'neutral', icon }: BadgeProps): ReactElement {
-  const { className, tone } = variants[variant];
+  const { className, tone } = VARIANTS[variant];
   return (
     <View
       className={clsx('max-w-full flex-row items-center gap-1 rounded-badge px-2 py-1', className)}

@@ -9,7 +9,7 @@ import { Typography } from './Typography';
 
 type ButtonVariant = 'primary' | 'secondary' | 'onInverse' | 'onInverseMuted';
 
-const variants: Record<ButtonVariant, { className: string; tone: ColorName }> = {
+const VARIANTS: Record<ButtonVariant, { className: string; tone: ColorName }> = {
   primary: { className: 'border-accent bg-accent', tone: 'onAccent' },
   secondary: { className: 'border-border bg-surface', tone: 'text' },
   onInverse: { className: 'border-on-inverse bg-on-inverse', tone: 'inverse' },
@@ -39,7 +39,7 @@ export function Button({
   className,
   'aria-label': ariaLabel = label,
 }: ButtonProps): ReactElement {
-  const { tone } = variants[variant];
+  const { tone } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={ariaLabel}
@@ -49,7 +49,7 @@ export function Button({
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-full border px-4',
         size === 'large' ? 'py-3.5' : 'py-2.5',
-        variants[variant].className,
+        VARIANTS[variant].className,
         disabled && 'opacity-40',
         className,
       )}

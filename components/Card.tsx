@@ -3,18 +3,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable } from './Touchable';
 
-const variantClassNames = {
+const VARIANT_CLASS_NAMES = {
   surface: 'rounded-card border border-border bg-surface',
   muted: 'rounded-card bg-surface-muted',
   inset: 'rounded-field bg-background',
   inverse: 'rounded-hero bg-inverse',
 };
 
-const paddingClassNames = { medium: 'p-4', small: 'p-2.5', none: 'p-0' };
+const PADDING_CLASS_NAMES = { medium: 'p-4', small: 'p-2.5', none: 'p-0' };
 
 interface CardProps {
-  variant?: keyof typeof variantClassNames;
-  padding?: keyof typeof paddingClassNames;
+  variant?: keyof typeof VARIANT_CLASS_NAMES;
+  padding?: keyof typeof PADDING_CLASS_NAMES;
   onPress?: () => void;
   className?: string;
   'aria-label'?: string;
@@ -28,7 +28,7 @@ export function Card({
   className,
   ...viewProps
 }: CardProps): ReactElement {
-  const cardClassName = clsx(variantClassNames[variant], paddingClassNames[padding], className);
+  const cardClassName = clsx(VARIANT_CLASS_NAMES[variant], PADDING_CLASS_NAMES[padding], className);
   if (onPress) {
     return <Touchable onPress={() => onPress()} className={cardClassName} {...viewProps} />;
   }

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
-const iconVariants = {
+const ICON_VARIANTS = {
   neutral: { className: 'bg-surface-muted', tone: 'textMuted' },
   accent: { className: 'bg-accent-muted', tone: 'accent' },
   success: { className: 'bg-success-muted', tone: 'success' },
 } as const;
 
-export type EmptyIconVariant = keyof typeof iconVariants;
+export type EmptyIconVariant = keyof typeof ICON_VARIANTS;
 
 interface EmptyViewProps {
   icon?: LucideIcon;
@@ -47,10 +47,10 @@ export function EmptyView({
           className={clsx(
             'rounded-full',
             compact ? 'p-[18px]' : 'p-9',
-            iconVariants[iconVariant].className,
+            ICON_VARIANTS[iconVariant].className,
           )}
         >
-          <Icon icon={icon} size={compact ? 28 : 52} tone={iconVariants[iconVariant].tone} />
+          <Icon icon={icon} size={compact ? 28 : 52} tone={ICON_VARIANTS[iconVariant].tone} />
         </View>
       )}
       <View className="w-full max-w-80 gap-2">

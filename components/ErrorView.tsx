@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Button } from './Button';
 import { EmptyView } from './EmptyView';
 
-const kinds = {
+const KINDS = {
   error: {
     icon: CircleAlert,
     iconVariant: 'accent',
@@ -27,7 +27,7 @@ const kinds = {
   },
 } as const;
 
-export type ErrorKind = keyof typeof kinds;
+export type ErrorKind = keyof typeof KINDS;
 
 interface ErrorViewProps {
   kind?: ErrorKind;
@@ -40,11 +40,11 @@ interface ErrorViewProps {
 export function ErrorView({
   kind = 'error',
   onRetry,
-  message = kinds[kind].message,
+  message = KINDS[kind].message,
   compact,
 }: ErrorViewProps): ReactElement {
   return (
-    <EmptyView {...kinds[kind]} message={message} compact={compact}>
+    <EmptyView {...KINDS[kind]} message={message} compact={compact}>
       {onRetry && kind !== 'unavailable' && (
         <Button
           label="Retry"

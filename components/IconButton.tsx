@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 type IconButtonVariant = 'surface' | 'accent' | 'accentMuted' | 'plain';
 
-const variants: Record<IconButtonVariant, { className?: string; tone: ColorName }> = {
+const VARIANTS: Record<IconButtonVariant, { className?: string; tone: ColorName }> = {
   surface: { className: 'border border-border bg-surface', tone: 'text' },
   accent: { className: 'bg-accent', tone: 'onAccent' },
   accentMuted: { className: 'bg-accent-muted', tone: 'accent' },
@@ -34,7 +34,7 @@ export function IconButton({
   disabled = false,
   className,
 }: IconButtonProps): ReactElement {
-  const { tone } = variants[variant];
+  const { tone } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -43,7 +43,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full',
-        variants[variant].className,
+        VARIANTS[variant].className,
         disabled && 'opacity-40',
         className,
       )}

@@ -20,7 +20,7 @@ import { Typography } from './Typography';
 
 const DEFAULT_DURATION_MS = 5000;
 
-const variantIcons = {
+const VARIANT_ICONS = {
   success: { icon: CircleCheck, tone: 'success' },
   error: { icon: CircleAlert, tone: 'accent' },
   offline: { icon: CloudOff, tone: 'warning' },
@@ -51,7 +51,7 @@ export function Toast({
     <Animated.View entering={FadeInDown.duration(durationsMs.short)}>
       <View role="status" className="rounded-card bg-inverse" style={shadows.floating}>
         <DarkScope className="min-h-[54px] flex-row items-center gap-2.5 overflow-hidden rounded-card px-4">
-          <Icon {...variantIcons[variant]} />
+          <Icon {...VARIANT_ICONS[variant]} />
           <Typography variant="bodyStrong" tone="onInverse" className="flex-1 py-3">
             {message}
           </Typography>

@@ -16,10 +16,10 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<{ id: number; options: ToastOptions } | null>(null);
   const [bottomOffset, setBottomOffset] = useState(0);
-  const nextToastId = useRef(0);
+  const nextToastIdRef = useRef(0);
   const controller = useMemo<ToastController>(
     () => ({
-      showToast: options => setToast({ id: nextToastId.current++, options }),
+      showToast: options => setToast({ id: nextToastIdRef.current++, options }),
       hideToast: () => setToast(null),
       setBottomOffset,
     }),

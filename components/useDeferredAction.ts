@@ -10,16 +10,16 @@ interface DeferredAction {
  * Pass `runDeferredAction` as the sheet's `onHidden`.
  */
 export function useDeferredAction(onClose: () => void): DeferredAction {
-  const deferredAction = useRef<(() => void) | null>(null);
+  const deferredActionRef = useRef<(() => void) | null>(null);
   return {
     closeWithAction: action => {
       // The first press wins: the sheet still receives presses while it slides out.
-      deferredAction.current ??= action;
+      deferredActionRef.current ??= action;
       onClose();
     },
     runDeferredAction: () => {
-      const action = deferredAction.current;
-      deferredAction.current = null;
+      const action = deferredActionRef.current;
+      deferredActionRef.current = null;
       action?.();
     },
   };

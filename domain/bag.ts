@@ -51,7 +51,7 @@ export function findOpenBag(
 }
 
 /** Returns the fields of a new open bag of `coffee`. */
-export function buildBagFields(id: string, coffee: CoffeeFields): BagFields {
+export function buildNewBag(id: string, coffee: CoffeeFields): BagFields {
   return {
     id,
     roasterName: coffee.roasterName,

@@ -1,5 +1,5 @@
 import type { RatedCoffee, ScanResult } from '../services/api/generated';
-import { buildBagFields, buildCoffeeKey, findOpenBag, type CoffeeFields } from './bag';
+import { buildNewBag, buildCoffeeKey, findOpenBag, type CoffeeFields } from './bag';
 import type { BagDetails } from './bagForm';
 import { deduplicateBy } from './deduplicateBy';
 import { searchBags } from './logbookSearch';
@@ -31,7 +31,7 @@ function listMatchingBags(bags: readonly BagRecord[], query: MatchQuery): BagRec
 
 /** Leaves out the roast date and weight, which belong to that bag and not to its coffee. */
 function toOwnMatch(bag: BagRecord): CoffeeMatch {
-  return { ...buildBagFields(bag.id, bag), publicBrewCount: null };
+  return { ...buildNewBag(bag.id, bag), publicBrewCount: null };
 }
 
 /** Lists the user's own matching coffees, which are available offline, then the server's. */

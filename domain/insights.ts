@@ -6,7 +6,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { buildCoffeeKey } from './bag';
 import { METHOD_LABELS } from './brew';
-import { buildNameKey, collapseWhitespace } from './names';
+import { buildNameKey, splitNames } from './names';
 import type { BagRecord, BrewRecord } from './records';
 
 /** A period with fewer brews shows no figures. */
@@ -126,7 +126,7 @@ function rankBagAttribute(
 
 /** A blend counts toward each of its countries. */
 function listCountries(bag: BagRecord): string[] {
-  return (bag.originCountry ?? '').split(',').map(collapseWhitespace).filter(Boolean);
+  return splitNames(bag.originCountry ?? '');
 }
 
 function countFlavours(brews: readonly BrewRecord[]): FlavourCount[] {

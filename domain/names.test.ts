@@ -1,4 +1,4 @@
-import { buildNameKey, normalizeSearchText } from './names';
+import { buildNameKey, normalizeSearchText, splitNames } from './names';
 
 test.each([
   ['Ridge Roasters ', 'ridge  roasters'],
@@ -20,4 +20,8 @@ test.each([
   ['Maya’s', "maya's"],
 ])('normalizeSearchText maps %j to %j', (text, expected) => {
   expect(normalizeSearchText(text)).toBe(expected);
+});
+
+test('splitNames splits on commas and removes stray spaces', () => {
+  expect(splitNames(' Apricot,, brown  sugar ,')).toEqual(['Apricot', 'brown sugar']);
 });

@@ -19,6 +19,11 @@ export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
 }
 
+/** Splits comma-separated names, such as flavours or the countries of a blend. */
+export function splitNames(text: string): string[] {
+  return text.split(',').map(collapseWhitespace).filter(Boolean);
+}
+
 /** Names with equal keys are the same name. Accents are significant, as on the server. */
 export function buildNameKey(name: string): string {
   // JavaScript has no case folding. Uppercasing first maps ß to ss, as folding does.

@@ -1,5 +1,5 @@
 import { buildBrew } from '../dev/testing/builders';
-import { getTagsError, listTagChoices, listTagSuggestions, parseTags } from './tags';
+import { getTagsError, listTagChoices, listTagSuggestions } from './tags';
 
 function buildTags(count: number) {
   return Array.from({ length: count }, (_, index) => `Tag ${index}`);
@@ -33,10 +33,6 @@ test('a selected tag keeps the position of its suggestion', () => {
     'Floral',
     'Fig',
   ]);
-});
-
-test('parseTags splits on commas and removes stray spaces', () => {
-  expect(parseTags(' Apricot,, brown  sugar ,')).toEqual(['Apricot', 'brown sugar']);
 });
 
 test('ten tags of 24 code points are allowed', () => {

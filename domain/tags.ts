@@ -1,6 +1,6 @@
 import { deduplicateBy } from './deduplicateBy';
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from './limits';
-import { buildNameKey, collapseWhitespace } from './names';
+import { buildNameKey } from './names';
 import type { BrewRecord } from './records';
 import { countCodePoints } from './text';
 
@@ -22,11 +22,6 @@ const BUILT_IN_TAGS = [
 /** Removes tags that repeat an earlier tag in another letter case or spacing. */
 export function deduplicateTags(tags: readonly string[]): string[] {
   return deduplicateBy(tags, buildNameKey);
-}
-
-/** Splits comma-separated `text` into tags. */
-export function parseTags(text: string): string[] {
-  return text.split(',').map(collapseWhitespace).filter(Boolean);
 }
 
 /** Returns the text for the user when `tags` exceed a limit, otherwise undefined. */

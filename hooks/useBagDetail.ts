@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { buildWeightCorrection, type BagSummary } from '../domain/bagInventory';
 import { findBestBrew } from '../domain/bestBrew';
 import { buildPhotoFields, type BagFields, type BrewRecord } from '../domain/records';
-import { pickResizedPhoto } from '../platform/pickResizedPhoto';
+import type { ResizedPhoto } from '../platform/imageResizer';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { bagDeleted, bagUpdated } from '../store/records/actions';
@@ -15,8 +15,8 @@ export interface BagDetail {
   /** The bag's brews except `bestBrew`, newest first. */
   otherBrews: BrewRecord[];
   correctWeight: (remainingG: number) => void;
-  /** Rejects when the chosen file cannot be read or stored. */
-  choosePhoto: () => Promise<void>;
+  /** Rejects when the file cannot be stored. */
+  setPhoto: (photo: ResizedPhoto) => Promise<void>;
   removePhoto: () => void;
   finishBag: () => void;
   reopenBag: () => void;
@@ -25,7 +25,7 @@ export interface BagDetail {
 
 /** Returns null when the bag is not on this device. */
 export function useBagDetail(bagId: string): BagDetail | null {
-  const platform = usePlatform();
+  const { files } = usePlatform();
   const dispatch = useAppDispatch();
   const summary = useBagSummaries().find(({ bag }) => bag.id === bagId);
   const brews = useAppSelector(selectBrews);
@@ -39,13 +39,6 @@ export function useBagDetail(bagId: string): BagDetail | null {
     dispatch(bagUpdated({ id: bagId, changes }));
   }
 
-  async function choosePhoto(): Promise<void> {
-    const photo = await pickResizedPhoto(platform);
-    if (photo !== null) {
-      updateBag(buildPhotoFields(await platform.files.persistPhoto(photo.uri)));
-    }
-  }
-
   if (summary === undefined) {
     return null;
   }
@@ -54,7 +47,7 @@ export function useBagDetail(bagId: string): BagDetail | null {
     bestBrew,
     otherBrews,
     correctWeight: remainingG => updateBag(buildWeightCorrection(summary, remainingG)),
-    choosePhoto,
+    setPhoto: async ({ uri }) => updateBag(buildPhotoFields(await files.persistPhoto(uri))),
     removePhoto: () => updateBag(buildPhotoFields(null)),
     finishBag: () => updateBag({ finishedAt: new Date().toISOString() }),
     reopenBag: () => updateBag({ finishedAt: null }),

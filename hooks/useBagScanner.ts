@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { usePlatform } from '../platform/PlatformProvider';
 import { toApiError } from '../services/api/apiError';
-import { useScanPhotoMutation } from '../services/api/uploadApi';
+import { uploadApi } from '../services/api/uploadApi';
 import { useAppDispatch } from '../store/hooks';
 import { backScanned, frontScanned, type BagScans, type Scan } from '../store/scan/slice';
 
@@ -21,7 +21,7 @@ interface BagScanner {
 export function useBagScanner(side: keyof BagScans, retriedScanId?: string): BagScanner {
   const { imageResizer } = usePlatform();
   const dispatch = useAppDispatch();
-  const [sendPhoto] = useScanPhotoMutation();
+  const [sendPhoto] = uploadApi.endpoints.scanPhoto.useMutation();
   const [pendingPhotoUri, setPendingPhotoUri] = useState<string | null>(null);
   const abortControllerRef = useRef<AbortController>(null);
 

@@ -28,9 +28,9 @@ export function useBrewDraft(source: BrewFormSource): BrewDraft {
   );
 
   // The photo of every draft written so far, oldest first. Only the last one is still referenced.
-  const photoFileNames = useRef([initialDraft?.values.photoChange?.fileName]);
+  const photoFileNamesRef = useRef([initialDraft?.values.photoChange?.fileName]);
   useEffect(() => {
-    const fileNames = photoFileNames.current;
+    const fileNames = photoFileNamesRef.current;
     return () => {
       for (const fileName of new Set(fileNames)) {
         if (fileName && fileName !== fileNames.at(-1)) {
@@ -41,7 +41,7 @@ export function useBrewDraft(source: BrewFormSource): BrewDraft {
   }, [files, crashReporter]);
 
   function writeDraft(values: BrewFormValues | null): void {
-    photoFileNames.current.push(values?.photoChange?.fileName);
+    photoFileNamesRef.current.push(values?.photoChange?.fileName);
     if (values === null) {
       clearDraft();
     } else {

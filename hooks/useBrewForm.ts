@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { v4 as uuidv4 } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import type { CoffeeNames } from '../domain/bag';
 import {
   brewFormSchema,
@@ -53,7 +53,7 @@ export function useBrewForm(
   const { storedValues, matchesSource, writeDraft, releaseDraft } = useBrewDraft(source);
 
   // The id is fixed when the form opens, so a repeated tap on Save updates the same brew.
-  const [brewId] = useState(() => (source.kind === 'edit' ? source.brew.id : uuidv4()));
+  const [brewId] = useState(() => (source.kind === 'edit' ? source.brew.id : createUuid()));
   const [initialValues] = useState(() => buildInitialValues(source, bags, brews));
   const [draftStatus, setDraftStatus] = useState<BrewFormState['draftStatus']>(() => {
     if (storedValues === null) {
@@ -76,11 +76,11 @@ export function useBrewForm(
   useEffect(() => void trigger(), [trigger]);
 
   // A draft from another source is left in storage until this form has a change of its own.
-  const ownsDraft = useRef(matchesSource);
+  const ownsDraftRef = useRef(matchesSource);
   const persistValues = useEffectEvent((currentValues: BrewFormValues) => {
     const hasChanges = JSON.stringify(currentValues) !== JSON.stringify(initialValues);
-    ownsDraft.current ||= hasChanges;
-    if (ownsDraft.current) {
+    ownsDraftRef.current ||= hasChanges;
+    if (ownsDraftRef.current) {
       writeDraft(hasChanges ? currentValues : null);
     }
   });
@@ -97,7 +97,7 @@ export function useBrewForm(
 
   function saveOutput(output: BrewFormOutput): void {
     dispatch(saveBrew(brewId, output));
-    if (ownsDraft.current) {
+    if (ownsDraftRef.current) {
       releaseDraft();
     }
     haptics.playEffect('success');

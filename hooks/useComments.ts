@@ -28,10 +28,10 @@ export function useComments(postId: string): Comments {
   const { data, error, retry } = toRemoteData(query);
   const comments = useMemo(() => data && mergeCommentPages(data.pages), [data]);
 
-  async function refresh(): Promise<void> {
+  async function refreshThread(): Promise<void> {
     dispatch(postApi.util.invalidateTags([{ type: 'Post', id: postId }]));
     await query.refetch().unwrap();
   }
 
-  return { ...toPaging(query), data: comments, error, retry, refresh };
+  return { ...toPaging(query), data: comments, error, retry, refresh: refreshThread };
 }

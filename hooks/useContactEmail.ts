@@ -1,13 +1,7 @@
-import { generatedApi } from '../services/api/generated';
-
-interface ContactEmail {
-  email: string | undefined;
-  isLoading: boolean;
-  retry: () => void;
-}
+import { generatedApi, type Contact } from '../services/api/generated';
+import { toRemoteData, type RemoteData } from './remoteData';
 
 /** The operator's contact address, which is a setting of the server. */
-export function useContactEmail(): ContactEmail {
-  const { data, isFetching, refetch } = generatedApi.endpoints.getContact.useQuery();
-  return { email: data?.email, isLoading: isFetching, retry: () => void refetch() };
+export function useContactEmail(): RemoteData<Contact> {
+  return toRemoteData(generatedApi.endpoints.getContact.useQuery());
 }

@@ -12,11 +12,11 @@ test('time during which timers were suspended counts', () => {
   expect(result.current.remainingSec).toBe(9);
 });
 
-test('restart counts down again after the countdown has ended', () => {
+test('restartCountdown counts down again after the countdown has ended', () => {
   const { result } = renderHook(() => useCountdown(30));
   act(() => jest.advanceTimersByTime(40_000));
 
-  act(() => result.current.restart());
+  act(() => result.current.restartCountdown());
   act(() => jest.advanceTimersByTime(2000));
 
   expect(result.current.remainingSec).toBe(28);

@@ -4,7 +4,7 @@ const TICK_INTERVAL_MS = 1000;
 
 interface Countdown {
   remainingSec: number;
-  restart: () => void;
+  restartCountdown: () => void;
 }
 
 /** Counts down from mount by the clock, so time spent in another app counts too. */
@@ -26,7 +26,7 @@ export function useCountdown(durationSec: number): Countdown {
 
   return {
     remainingSec: Math.max(durationSec - elapsedSec, 0),
-    restart: () => {
+    restartCountdown: () => {
       setStartedAtMs(Date.now());
       setElapsedSec(0);
     },

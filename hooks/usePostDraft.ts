@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 import {
   attachSubject,
@@ -10,21 +9,21 @@ import {
   type PostDraftErrors,
   type PostSubject,
 } from '../domain/postDraft';
-import { pickResizedPhoto } from '../platform/pickResizedPhoto';
+import type { ResizedPhoto } from '../platform/imageResizer';
 import { usePlatform } from '../platform/PlatformProvider';
-import { useUploadPhotoMutation } from '../services/api/uploadApi';
 import { publishPost } from '../store/feed/publishPost';
 import { selectDraftAttachment } from '../store/feed/selectors';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { useDraftState } from './useDraftState';
+import { usePhotoUpload } from './usePhotoUpload';
 
 interface PostDraftEditor {
   draft: PostDraft;
   attachment: DraftAttachment;
   errors: PostDraftErrors;
   updateDraft: (changes: Partial<Omit<PostDraft, 'id' | 'photo'>>) => void;
-  /** Keeps a copy of a library photo with the draft. Rejects when the file is unreadable. */
-  choosePhoto: () => Promise<void>;
+  /** Keeps a copy of `photo` with the draft. Rejects when the file cannot be stored. */
+  setPhoto: (photo: ResizedPhoto) => Promise<void>;
   removePhoto: () => void;
   discardDraft: () => void;
   /** Rejects with an ApiError and keeps the draft. */
@@ -37,16 +36,14 @@ interface PostDraftEditor {
  */
 export function usePostDraft(subject: PostSubject): PostDraftEditor {
   const dispatch = useAppDispatch();
-  const platform = usePlatform();
-  const { crashReporter, files } = platform;
+  const { crashReporter, files } = usePlatform();
   const { draft, updateDraft, resetDraft } = useDraftState(
-    `post.${subject.brewId ?? subject.coffeeId ?? 'new'}`,
+    `post:${subject.brewId ?? subject.coffeeId ?? 'new'}`,
     postDraftSchema.transform(storedDraft => attachSubject(storedDraft, subject)),
     () => createPostDraft(subject),
   );
   const attachment = useAppSelector(state => selectDraftAttachment(state, draft), shallowEqual);
-  const [sendUpload] = useUploadPhotoMutation();
-  const lastUploadRef = useRef<{ fileName: string; key: string }>(null);
+  const uploadPhoto = usePhotoUpload();
 
   function deletePhotoFile(): void {
     if (draft.photo !== null) {
@@ -54,22 +51,9 @@ export function usePostDraft(subject: PostSubject): PostDraftEditor {
     }
   }
 
-  async function choosePhoto(): Promise<void> {
-    const photo = await pickResizedPhoto(platform);
-    if (photo !== null) {
-      const { uri, width, height } = photo;
-      updateDraft({ photo: { fileName: await files.persistPhoto(uri), width, height } });
-      deletePhotoFile();
-    }
-  }
-
-  /** A retry reuses the key. The draft does not store it: the server purges unattached media. */
-  async function uploadPhoto(fileName: string): Promise<string> {
-    if (lastUploadRef.current?.fileName !== fileName) {
-      const { key } = await sendUpload(files.getPhotoUri(fileName)).unwrap();
-      lastUploadRef.current = { fileName, key };
-    }
-    return lastUploadRef.current.key;
+  async function setPhoto({ uri, width, height }: ResizedPhoto): Promise<void> {
+    updateDraft({ photo: { fileName: await files.persistPhoto(uri), width, height } });
+    deletePhotoFile();
   }
 
   function discardDraft(): void {
@@ -82,14 +66,16 @@ export function usePostDraft(subject: PostSubject): PostDraftEditor {
     attachment,
     errors: validatePostDraft(draft, attachment),
     updateDraft,
-    choosePhoto,
+    setPhoto,
     removePhoto: () => {
       updateDraft({ photo: null });
       deletePhotoFile();
     },
     discardDraft,
     publishDraft: async () => {
-      const photoKey = draft.photo ? await uploadPhoto(draft.photo.fileName) : undefined;
+      const photoKey = draft.photo
+        ? await uploadPhoto(files.getPhotoUri(draft.photo.fileName))
+        : undefined;
       await dispatch(publishPost(draft, photoKey));
       discardDraft();
     },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { v4 as uuidv4 } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { useToast } from '../components/ToastContext';
 import { buildBagTemplate, buildQuickLogBrew, type QuickLogTemplate } from '../domain/quickLog';
 import { buildRecipeHistory } from '../domain/recipeDefaults';
@@ -24,16 +24,16 @@ export function useQuickLog(): QuickLog {
   const navigation = useNavigation<ScreenProps<'MainTabs'>['navigation']>();
   const { haptics } = usePlatform();
   const { showToast } = useToast();
-  const lastLoggedAtMs = useRef(0);
+  const lastLoggedAtMsRef = useRef(0);
 
   function logTemplate(template: QuickLogTemplate): void {
     const now = new Date();
-    if (Math.abs(now.getTime() - lastLoggedAtMs.current) < DOUBLE_TAP_INTERVAL_MS) {
+    if (Math.abs(now.getTime() - lastLoggedAtMsRef.current) < DOUBLE_TAP_INTERVAL_MS) {
       return;
     }
-    lastLoggedAtMs.current = now.getTime();
+    lastLoggedAtMsRef.current = now.getTime();
 
-    const brewId = uuidv4();
+    const brewId = createUuid();
     const visibility = selectDefaultVisibility(store.getState());
     store.dispatch(
       brewQuickLogged({ id: brewId, ...buildQuickLogBrew(template, visibility, now) }),

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { buildBagFields } from '../domain/bag';
+import { buildNewBag } from '../domain/bag';
 import type { BagDetails } from '../domain/bagForm';
 import { findReviewedBag, mergeBagDetails } from '../domain/coffeeReview';
 import { hasPhoto, type BagFields, type BagRecord } from '../domain/records';
@@ -41,7 +41,7 @@ export function useSaveReviewedBag(
 
   async function addBag(details: BagDetails): Promise<string> {
     const bag: BagFields = {
-      ...buildBagFields(createUuid(), details),
+      ...buildNewBag(createUuid(), details),
       roastDate: details.roastDate,
       weightG: details.weightG,
       barcode: barcode ?? sourceBag?.barcode ?? null,

@@ -8,15 +8,17 @@ import { useState, type ReactElement } from 'react';
 import { isBagOpen } from '../../domain/bag';
 import type { BagSummary } from '../../domain/bagInventory';
 import { hasPhoto } from '../../domain/records';
+import type { ResizedPhoto } from '../../platform/imageResizer';
 import { ActionSheet } from '../ActionSheet';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
+import { usePhotoChooser } from '../usePhotoChooser';
 
 interface BagMenuProps {
   summary: BagSummary;
   onFinish: () => void;
   onBuyAgain: () => void;
-  onChoosePhoto: () => void;
+  onPhotoChosen: (photo: ResizedPhoto) => Promise<void>;
   onRemovePhoto: () => void;
   onDelete: () => void;
 }
@@ -25,10 +27,11 @@ export function BagMenu({
   summary,
   onFinish,
   onBuyAgain,
-  onChoosePhoto,
+  onPhotoChosen,
   onRemovePhoto,
   onDelete,
 }: BagMenuProps): ReactElement {
+  const { choosePhoto } = usePhotoChooser(onPhotoChosen);
   const [visibleSheet, setVisibleSheet] = useState<'menu' | 'removePhoto' | 'delete' | null>(null);
   const closeSheet = (): void => setVisibleSheet(null);
 
@@ -48,7 +51,7 @@ export function BagMenu({
     {
       label: hasPhoto(summary.bag) ? 'Change photo' : 'Add a photo',
       icon: ImagePlus,
-      onPress: onChoosePhoto,
+      onPress: choosePhoto,
     },
     hasPhoto(summary.bag) && {
       label: 'Remove photo',

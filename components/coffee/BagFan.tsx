@@ -11,7 +11,7 @@ const FAN_HEIGHT = 132;
 const BACKDROP_TO_HEIGHT_RATIO = 1.64;
 const MIN_TALL_WINDOW_HEIGHT = 740;
 
-const defaultDesigns: BagDesign[] = [
+const DEFAULT_DESIGNS: BagDesign[] = [
   { palette: bagPalettes[0], motif: 'sunrise', initials: 'RR' },
   { palette: bagPalettes[1], motif: 'mountains', initials: 'NC' },
   { palette: bagPalettes[2], motif: 'leaves', initials: 'FK' },
@@ -32,7 +32,7 @@ export function BagFan({
 }: BagFanProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const height = fixedHeight ?? (windowHeight < MIN_TALL_WINDOW_HEIGHT ? 88 : 140);
-  const [center, left, right] = coffees?.slice(0, 3).map(getBagDesign) ?? defaultDesigns;
+  const [center, left, right] = coffees?.slice(0, 3).map(getBagDesign) ?? DEFAULT_DESIGNS;
   const backdropSize = hasBackdrop ? height * BACKDROP_TO_HEIGHT_RATIO : undefined;
   return (
     <View

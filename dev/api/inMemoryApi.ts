@@ -32,7 +32,7 @@ export interface ErrorReply {
 /** With `lostResponse` the handler runs, but the client gets a network error. */
 export type Failure = ErrorReply | 'network' | 'timeout' | 'lostResponse';
 
-export const SERVER_ERROR: ErrorReply = { status: 500, code: 'internal_error' };
+const SERVER_ERROR: ErrorReply = { status: 500, code: 'internal_error' };
 export const NOT_FOUND: ErrorReply = { status: 404, code: 'not_found' };
 export const UNAUTHENTICATED: ErrorReply = { status: 401, code: 'unauthenticated' };
 

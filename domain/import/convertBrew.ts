@@ -12,8 +12,9 @@ import {
   TIME_RANGE_SEC,
   WATER_RANGE_G,
 } from '../limits';
+import { splitNames } from '../names';
 import type { BrewFields } from '../records';
-import { deduplicateTags, parseTags } from '../tags';
+import { deduplicateTags } from '../tags';
 import { FieldReader } from './fieldReader';
 import type { Converted, SourceBrew } from './types';
 import {
@@ -56,7 +57,7 @@ function readTemperature(reader: FieldReader, value: unknown): number | null {
 }
 
 function readTags(reader: FieldReader, value: unknown): string[] {
-  const candidates = Array.isArray(value) ? value.map(readText) : parseTags(readText(value));
+  const candidates = Array.isArray(value) ? value.map(readText) : splitNames(readText(value));
   const tags: string[] = [];
   for (const tag of deduplicateTags(candidates.filter(Boolean))) {
     if (tags.length === MAX_TAG_COUNT || exceedsLength(tag, MAX_TAG_LENGTH)) {

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
-import { useToast } from '../../components/ToastContext';
+import { usePhotoChooser } from '../../components/usePhotoChooser';
 import type { AvatarSelection } from '../../hooks/useAvatarSelection';
-import { getErrorCodeText } from '../../services/api/errorText';
 
 interface AvatarPickerProps {
   name: string;
@@ -14,15 +13,9 @@ interface AvatarPickerProps {
 }
 
 export function AvatarPicker({ name, selection }: AvatarPickerProps): ReactElement {
-  const { showToast } = useToast();
+  const { choosePhoto } = usePhotoChooser(selection.setPhoto);
   const { avatarKey, uri } = selection;
   const hasPhoto = avatarKey !== null || uri !== null;
-
-  function choosePhoto(): void {
-    selection
-      .choosePhoto()
-      .catch(() => showToast({ variant: 'error', message: getErrorCodeText('image_invalid') }));
-  }
 
   return (
     <View className="my-2 flex-row items-center gap-4">

@@ -26,7 +26,7 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
     reValidateMode: 'onSubmit',
   });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, ({ code }) =>
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, ({ code }) =>
     verifyCode({ email, code }, { needsPassword }),
   );
   const isCodeRefused = submitError?.code === 'invalid_code';
@@ -42,7 +42,7 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
     field.onChange(code);
     // An extra digit leaves the code unchanged and must not use up another attempt.
     if (code.length === ONE_TIME_CODE_LENGTH && code !== field.value) {
-      submit();
+      submitForm();
     }
   }
 
@@ -68,8 +68,8 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
         hasError={fieldState.invalid || (isCodeRefused && field.value === '')}
       />
       <FieldError message={fieldState.error?.message} />
-      <SubmitError error={submitError} onRetry={submit} />
-      <Button label="Continue" loading={isSubmitting} onPress={submit} className="mt-1" />
+      <SubmitError error={submitError} onRetry={submitForm} />
+      <Button label="Continue" loading={isSubmitting} onPress={submitForm} className="mt-1" />
       <ResendCodeButton email={email} />
     </Screen>
   );

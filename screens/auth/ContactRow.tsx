@@ -7,8 +7,9 @@ import { useToast } from '../../components/ToastContext';
 import { useContactEmail } from '../../hooks/useContactEmail';
 
 export function ContactRow(): ReactElement {
-  const { email, isLoading, retry } = useContactEmail();
+  const { data, error, retry } = useContactEmail();
   const { showToast } = useToast();
+  const email = data?.email;
 
   function composeEmail(): void {
     Linking.openURL(`mailto:${email}`).catch(() =>
@@ -19,7 +20,7 @@ export function ContactRow(): ReactElement {
   if (email !== undefined) {
     return <ListRow icon={Mail} title="Write to us" subtitle={email} onPress={composeEmail} />;
   }
-  if (isLoading) {
+  if (error === undefined) {
     return <ListRow icon={Mail} title="Write to us" subtitle="Loading the address…" loading />;
   }
   return (

@@ -13,7 +13,7 @@ import { Typography } from '../../components/Typography';
 import type { ScreenProps } from '../../navigation/types';
 import { ContactRow } from './ContactRow';
 
-const rules = [
+const RULES = [
   {
     icon: HeartHandshake,
     title: 'Be kind',
@@ -44,7 +44,7 @@ export function GuidelinesScreen({ navigation }: ScreenProps<'Guidelines'>): Rea
         that break them.
       </Typography>
       <ListGroup divided={false}>
-        {rules.map(rule => (
+        {RULES.map(rule => (
           <ListRow key={rule.title} {...rule} iconTone="accent" />
         ))}
       </ListGroup>

@@ -8,7 +8,7 @@ import type { ProfileValues } from '../../domain/account';
 import { useHandleAvailability, type HandleAvailability } from '../../hooks/useHandleAvailability';
 import { getErrorCodeText } from '../../services/api/errorText';
 
-const availabilityIndicators: Partial<Record<HandleAvailability, ReactNode>> = {
+const AVAILABILITY_INDICATORS: Partial<Record<HandleAvailability, ReactNode>> = {
   checking: <Spinner />,
   available: <Icon icon={Check} tone="success" label="Available" />,
 };
@@ -27,7 +27,7 @@ export function HandleField({ control, onSubmitEditing }: HandleFieldProps): Rea
       label="Handle"
       hint="3 to 20 letters, digits or underscores."
       error={availability === 'taken' ? getErrorCodeText('handle_taken') : undefined}
-      trailing={availabilityIndicators[availability]}
+      trailing={AVAILABILITY_INDICATORS[availability]}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

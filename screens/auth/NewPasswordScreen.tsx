@@ -25,7 +25,7 @@ export function NewPasswordScreen(): ReactElement {
     resolver: zodResolver(newPasswordSchema),
     defaultValues: { newPassword: '' },
   });
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async values => {
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, async values => {
     await setPassword(values);
     showToast({ message: 'Password saved' });
   });
@@ -51,7 +51,7 @@ export function NewPasswordScreen(): ReactElement {
         name="newPassword"
         label="New password"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {isCodeExpired ? (
         <Notice
@@ -59,9 +59,9 @@ export function NewPasswordScreen(): ReactElement {
           action={{ label: 'Sign out', onPress: () => void signOut() }}
         />
       ) : (
-        <SubmitError error={submitError} onRetry={submit} />
+        <SubmitError error={submitError} onRetry={submitForm} />
       )}
-      <Button label="Save password" loading={isSubmitting} onPress={submit} />
+      <Button label="Save password" loading={isSubmitting} onPress={submitForm} />
       <TextButton label="Not now" onPress={skipNewPassword} />
     </Screen>
   );

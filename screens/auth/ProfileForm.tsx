@@ -34,9 +34,9 @@ export function ProfileForm({ submitLabel, onSaved, children }: ProfileFormProps
     mode: 'onTouched',
   });
   const displayName = useWatch({ control: form.control, name: 'displayName' });
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async names => {
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, async names => {
     // The API removes the avatar when avatarKey is the empty string.
-    const avatarKey = (await avatar.uploadPhoto()) ?? '';
+    const avatarKey = (await avatar.resolveAvatarKey()) ?? '';
     await updateUser({ ...names, avatarKey });
     clearDraft();
     onSaved?.();
@@ -56,10 +56,10 @@ export function ProfileForm({ submitLabel, onSaved, children }: ProfileFormProps
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('handle')}
       />
-      <HandleField control={form.control} onSubmitEditing={submit} />
+      <HandleField control={form.control} onSubmitEditing={submitForm} />
       {children}
-      <SubmitError error={submitError} onRetry={submit} />
-      <Button label={submitLabel} loading={isSubmitting} onPress={submit} className="mt-1" />
+      <SubmitError error={submitError} onRetry={submitForm} />
+      <Button label={submitLabel} loading={isSubmitting} onPress={submitForm} className="mt-1" />
     </>
   );
 }

@@ -13,12 +13,12 @@ interface ResendCodeButtonProps {
 
 export function ResendCodeButton({ email }: ResendCodeButtonProps): ReactElement {
   const { requestCode, isRequesting, error } = useCodeRequest();
-  const { remainingSec, restart } = useCountdown(RESEND_DELAY_SEC);
+  const { remainingSec, restartCountdown } = useCountdown(RESEND_DELAY_SEC);
   const { showToast } = useToast();
 
   async function resendCode(): Promise<void> {
     if (await requestCode(email)) {
-      restart();
+      restartCountdown();
       showToast({ message: 'New code sent' });
     }
   }

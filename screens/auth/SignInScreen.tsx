@@ -30,7 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, credentials => {
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, credentials => {
     codeRequest.clearError();
     return signIn(credentials);
   });
@@ -68,14 +68,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         control={form.control}
         name="password"
         label="Password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {codeRequest.error ? (
         <SubmitError error={codeRequest.error} onRetry={() => void sendCode(codePurpose)} />
       ) : (
-        <SubmitError error={submitError} onRetry={submit} />
+        <SubmitError error={submitError} onRetry={submitForm} />
       )}
-      <Button label="Sign in" loading={isSubmitting} onPress={submit} />
+      <Button label="Sign in" loading={isSubmitting} onPress={submitForm} />
       <Button
         label="E-mail me a code"
         variant="secondary"

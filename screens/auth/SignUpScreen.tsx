@@ -19,7 +19,7 @@ import { emailInputProps, newPasswordInputProps } from './inputPresets';
 import { SubmitError } from './SubmitError';
 import { useFormSubmit } from './useFormSubmit';
 
-const features = [
+const FEATURES = [
   { icon: ScanLine, title: 'Scan a bag', subtitle: 'We read the label for you' },
   { icon: Zap, title: 'Log a cup in one tap', subtitle: 'Your last recipe is ready to go' },
   { icon: Lock, title: 'Private until you share', subtitle: 'Export or delete it all at any time' },
@@ -31,7 +31,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: route.params?.email ?? '', password: '' },
   });
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, signUp);
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, signUp);
 
   return (
     <Screen header={<NavigationBar onBack={navigation.goBack} />}>
@@ -47,12 +47,12 @@ export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): Reac
         control={form.control}
         name="password"
         label="Password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <SubmitError error={submitError} onRetry={submit} />
-      <Button label="Create account" loading={isSubmitting} onPress={submit} />
+      <SubmitError error={submitError} onRetry={submitForm} />
+      <Button label="Create account" loading={isSubmitting} onPress={submitForm} />
       <Card variant="muted" className="mt-4">
-        {features.map(feature => (
+        {FEATURES.map(feature => (
           <ListRow key={feature.title} {...feature} iconTone="accent" />
         ))}
       </Card>

@@ -8,7 +8,7 @@ import { useErrorToast } from '../useErrorToast';
 const SERVER_ERROR_CODES: ApiErrorCode[] = ['internal_error', 'service_unavailable', 'timeout'];
 
 interface FormSubmit {
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
   /** A failure of the last submission that neither a field nor a toast shows. */
   submitError: ApiError | null;
@@ -26,7 +26,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const showErrorToast = useErrorToast();
   const [submitError, setSubmitError] = useState<ApiError | null>(null);
   // The keyboard's return key stays active while the submit button is disabled.
-  const isRequestInFlight = useRef(false);
+  const isRequestInFlightRef = useRef(false);
 
   function isFieldName(name: string): name is Path<Values> {
     return name in form.getValues();
@@ -39,26 +39,26 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       form.setError(name, { message: fieldErrorTexts[name] });
     }
     if (SERVER_ERROR_CODES.includes(error.code)) {
-      showErrorToast(error, submit);
+      showErrorToast(error, submitForm);
     } else if (fieldNames.length === 0) {
       setSubmitError(error);
     }
   }
 
-  function submit(): void {
-    if (isRequestInFlight.current) {
+  function submitForm(): void {
+    if (isRequestInFlightRef.current) {
       return;
     }
-    isRequestInFlight.current = true;
+    isRequestInFlightRef.current = true;
     setSubmitError(null);
     hideToast();
     form
       .handleSubmit(sendRequest)()
       .catch((error: unknown) => showError(toApiError(error)))
       .finally(() => {
-        isRequestInFlight.current = false;
+        isRequestInFlightRef.current = false;
       });
   }
 
-  return { submit, isSubmitting: form.formState.isSubmitting, submitError };
+  return { submitForm, isSubmitting: form.formState.isSubmitting, submitError };
 }

@@ -32,7 +32,7 @@ export function CollectionForm({ collection, onClose }: CollectionFormProps): Re
     onClose();
   }
 
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async values => {
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, async values => {
     await saveCollection(values);
     showToast({ message: 'Collection saved' });
     finishEditing();
@@ -53,8 +53,8 @@ export function CollectionForm({ collection, onClose }: CollectionFormProps): Re
       }
       footer={
         <>
-          <SubmitError error={submitError} onRetry={submit} />
-          <Button label="Save collection" loading={isSubmitting} onPress={submit} />
+          <SubmitError error={submitError} onRetry={submitForm} />
+          <Button label="Save collection" loading={isSubmitting} onPress={submitForm} />
         </>
       }
     >

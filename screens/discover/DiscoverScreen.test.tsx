@@ -51,6 +51,24 @@ test('a search lists the results of the chosen segment', async () => {
   expect(await screen.findByRole('button', { name: /Field & Kiln/ })).toBeVisible();
 });
 
+test('a search without results says so above the trending beans', async () => {
+  const { user } = await renderApp({ api: createDiscoveryApi(), route });
+
+  await user.paste(screen.getByRole('searchbox'), 'zzqx');
+
+  expect(await screen.findByText('No one has logged that yet')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Trending beans' })).toBeVisible();
+});
+
+test("collections are requested for the device's date, not the UTC date", async () => {
+  jest.setSystemTime(new Date(2026, 2, 11, 23, 30));
+  const { api } = await renderApp({ api: createDiscoveryApi(), route });
+
+  await screen.findByText('Seasonal collections');
+
+  expect(api.listRequests('GET /discover')).toMatchObject([{ query: { localDate: '2026-03-11' } }]);
+});
+
 test('reserved characters in a query reach the server as text', async () => {
   const api = createDiscoveryApi(buildDiscovery({ coffees: [buildRatedCoffee()] }));
   const { user } = await renderApp({ api, route });

@@ -1,29 +1,21 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useTransition, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
-import { useToast } from '../../components/ToastContext';
-import { usePlatform } from '../../platform/PlatformProvider';
-import { getErrorCodeText } from '../../services/api/errorText';
+import { usePhotoChooser } from '../../components/usePhotoChooser';
+import type { ResizedPhoto } from '../../platform/imageResizer';
 
 interface AddPhotoButtonProps {
   hasPhoto: boolean;
   disabled: boolean;
-  onChoosePhoto: () => Promise<void>;
+  onPhotoChosen: (photo: ResizedPhoto) => Promise<void>;
 }
 
 export function AddPhotoButton({
   hasPhoto,
   disabled,
-  onChoosePhoto,
+  onPhotoChosen,
 }: AddPhotoButtonProps): ReactElement {
-  const { crashReporter } = usePlatform();
-  const { showToast } = useToast();
-  const [isChoosing, startChoosing] = useTransition();
-
-  function handleError(error: unknown): void {
-    crashReporter.reportError(error);
-    showToast({ message: getErrorCodeText('image_invalid'), variant: 'error' });
-  }
+  const { isChoosing, choosePhoto } = usePhotoChooser(onPhotoChosen);
 
   return (
     <IconButton
@@ -31,7 +23,7 @@ export function AddPhotoButton({
       label={hasPhoto ? 'Replace photo' : 'Add a photo'}
       loading={isChoosing}
       disabled={disabled}
-      onPress={() => startChoosing(() => onChoosePhoto().catch(handleError))}
+      onPress={choosePhoto}
     />
   );
 }

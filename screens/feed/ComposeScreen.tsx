@@ -93,7 +93,7 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
           <AddPhotoButton
             hasPhoto={draft.photo !== null}
             disabled={isPublishing}
-            onChoosePhoto={editor.choosePhoto}
+            onPhotoChosen={editor.setPhoto}
           />
           <View className="flex-1">
             <CharacterCounter text={draft.text} maxLength={MAX_POST_LENGTH} />

@@ -79,28 +79,55 @@ describe('post', () => {
     expect(screen.queryByLabelText('Comment')).toBeNull();
   });
 
-  test.each([
-    { shouldToggle: true, expected: 'private' },
-    { shouldToggle: false, expected: 'public' },
-  ])('deleting an experience can leave its brew $expected', async ({ shouldToggle, expected }) => {
-    const brew = buildBrew({ visibility: 'public' });
-    const post = buildPost({
-      author: buildViewerSummary(),
-      brew: buildPublicBrew({ id: brew.id }),
-    });
-    const { user, store, server } = await renderPost(post, { brews: [brew] });
+  test('the author can neither report the post nor block themselves', async () => {
+    const { user } = await renderPost(buildPost({ author: buildViewerSummary() }));
+
+    await user.press(screen.getByRole('button', { name: 'Post options' }));
+
+    await screen.findByRole('button', { name: 'Delete post' });
+    expect(screen.queryByRole('button', { name: /Report|Block/ })).toBeNull();
+  });
+});
+
+describe('deleting an experience', () => {
+  const brew = buildBrew({ visibility: 'public' });
+  const post = buildPost({ author: buildViewerSummary(), brew: buildPublicBrew({ id: brew.id }) });
+
+  async function deletePost(
+    { user }: RenderedApp,
+    { shouldMakePrivate }: { shouldMakePrivate: boolean },
+  ) {
     await user.press(screen.getByRole('button', { name: 'Post options' }));
     await user.press(await screen.findByRole('button', { name: 'Delete post' }));
     const toggle = await screen.findByRole('switch', { name: 'Make the brew private too' });
-
-    if (shouldToggle) {
+    if (shouldMakePrivate) {
       await user.press(toggle);
     }
     await user.press(screen.getByRole('button', { name: 'Delete' }));
-
     await screen.findByText('Post deleted');
-    expect(server.posts).toEqual([]);
-    expect(selectBrewById(store.getState(), brew.id)?.visibility).toBe(expected);
+  }
+
+  test.each([
+    { shouldMakePrivate: true, expected: 'private' },
+    { shouldMakePrivate: false, expected: 'public' },
+  ])('can leave its brew $expected', async ({ shouldMakePrivate, expected }) => {
+    const app = await renderPost(post, { brews: [brew] });
+
+    await deletePost(app, { shouldMakePrivate });
+
+    expect(app.server.posts).toEqual([]);
+    expect(selectBrewById(app.store.getState(), brew.id)?.visibility).toBe(expected);
+  });
+
+  test('makes a brew private that another device shared after the last pull', async () => {
+    const app = await renderPost(post, { brews: [buildBrew({ id: brew.id })] });
+    app.api.logbook.saveBrew(brew);
+
+    await deletePost(app, { shouldMakePrivate: true });
+
+    await waitFor(() =>
+      expect(app.api.logbook.brews.rows.get(brew.id)?.visibility).toBe('private'),
+    );
   });
 });
 

@@ -20,7 +20,6 @@ import { IconButton } from '../../components/IconButton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useToast } from '../../components/ToastContext';
 import { Typography } from '../../components/Typography';
 import { isBagOpen } from '../../domain/bag';
 import { useBagDetail } from '../../hooks/useBagDetail';
@@ -36,7 +35,6 @@ export function BagDetailScreen({ navigation, route }: ScreenProps<'BagDetail'>)
   const { bagId } = route.params;
   const detail = useBagDetail(bagId);
   const { logBag } = useQuickLog();
-  const { showToast } = useToast();
   const today = useToday();
   const isDark = useIsDark();
 
@@ -49,14 +47,6 @@ export function BagDetailScreen({ navigation, route }: ScreenProps<'BagDetail'>)
   const buyAgain = (): void => navigation.navigate('CoffeeReview', { sourceBagId: bagId });
   const openBrew = (brewId: string): void => navigation.navigate('BrewDetail', { brewId });
 
-  function choosePhoto(): void {
-    detail
-      ?.choosePhoto()
-      .catch(() =>
-        showToast({ variant: 'error', message: "We couldn't use that photo. Try another one." }),
-      );
-  }
-
   const navigationBar = (
     <NavigationBar
       onBack={navigation.goBack}
@@ -67,7 +57,7 @@ export function BagDetailScreen({ navigation, route }: ScreenProps<'BagDetail'>)
             summary={summary}
             onFinish={detail.finishBag}
             onBuyAgain={buyAgain}
-            onChoosePhoto={choosePhoto}
+            onPhotoChosen={detail.setPhoto}
             onRemovePhoto={detail.removePhoto}
             onDelete={() => {
               navigation.goBack();

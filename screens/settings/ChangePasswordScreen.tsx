@@ -25,7 +25,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
     resolver: zodResolver(buildPasswordChangeSchema(hasPassword)),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async values => {
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, async values => {
     await setPassword(hasPassword ? values : { newPassword: values.newPassword });
     showToast({ message: 'Password saved' });
     closeScreen();
@@ -57,11 +57,11 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
         control={form.control}
         name="newPassword"
         label="New password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <Notice variant="neutral" message="Saving signs you out on your other devices." />
-      <SubmitError error={submitError} onRetry={submit} />
-      <Button label="Save password" loading={isSubmitting} onPress={submit} className="mt-1" />
+      <SubmitError error={submitError} onRetry={submitForm} />
+      <Button label="Save password" loading={isSubmitting} onPress={submitForm} className="mt-1" />
     </Screen>
   );
 }

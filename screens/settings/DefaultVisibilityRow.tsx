@@ -9,7 +9,7 @@ import { useAccountUpdates } from '../../hooks/useAccountUpdates';
 import type { Visibility } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 
-const options = {
+const OPTIONS = {
   private: { label: 'Private', icon: Lock, description: 'Only you see a brew until you share it' },
   public: { label: 'Public', icon: Globe, description: 'Every new brew appears on your profile' },
 };
@@ -41,9 +41,9 @@ export function DefaultVisibilityRow({ visibility }: DefaultVisibilityRowProps):
   return (
     <>
       <ListRow
-        icon={options[visibility].icon}
+        icon={OPTIONS[visibility].icon}
         title="New brews are"
-        value={options[visibility].label}
+        value={OPTIONS[visibility].label}
         loading={isRunning}
         onPress={() => setOpenSheet('options')}
       />
@@ -52,7 +52,7 @@ export function DefaultVisibilityRow({ visibility }: DefaultVisibilityRowProps):
         title="Who sees new brews?"
         onClose={() => setOpenSheet(null)}
         actions={(['private', 'public'] as const).map(option => ({
-          ...options[option],
+          ...OPTIONS[option],
           selected: option === visibility,
           onPress: () => selectVisibility(option),
         }))}

@@ -19,7 +19,7 @@ import { SubmitError } from '../auth/SubmitError';
 import { useFormSubmit } from '../auth/useFormSubmit';
 import { ExportRow } from './ExportRow';
 
-const consequences = [
+const CONSEQUENCES = [
   {
     icon: UserRoundX,
     title: 'Your profile and posts',
@@ -44,7 +44,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     resolver: zodResolver(deletionSchema),
     defaultValues: { confirmation: '' },
   });
-  const { submit, isSubmitting, submitError } = useFormSubmit(form, async () => {
+  const { submitForm, isSubmitting, submitError } = useFormSubmit(form, async () => {
     await deleteAccount();
     showToast({ message: 'Your account was deleted' });
   });
@@ -55,7 +55,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         We can't bring anything back, so export a copy first if you might want it.
       </FormIntro>
       <ListGroup divided={false}>
-        {consequences.map(consequence => (
+        {CONSEQUENCES.map(consequence => (
           <ListRow key={consequence.title} {...consequence} iconTone="accent" />
         ))}
       </ListGroup>
@@ -72,12 +72,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         returnKeyType="done"
         className="mt-2"
       />
-      <SubmitError error={submitError} onRetry={submit} />
+      <SubmitError error={submitError} onRetry={submitForm} />
       <Button
         label="Delete my account"
         loading={isSubmitting}
         disabled={!form.formState.isValid}
-        onPress={submit}
+        onPress={submitForm}
       />
     </Screen>
   );

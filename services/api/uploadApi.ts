@@ -62,5 +62,3 @@ export const uploadApi = baseApi.injectEndpoints({
     }),
   }),
 });
-
-export const { useScanPhotoMutation, useUploadPhotoMutation } = uploadApi;

@@ -122,3 +122,13 @@ test('ignores an unknown event type', async () => {
 
   expect(selectAnnouncedPostIds(store.getState())).toEqual(['post-2']);
 });
+
+test('ignores a message that is not JSON', async () => {
+  const { store } = await createTestStore();
+  const socket = FakeWebSocket.getLatest();
+
+  socket.onmessage?.({ data: '<html>' });
+  socket.emitEvent('post:new', 'post-2');
+
+  expect(selectAnnouncedPostIds(store.getState())).toEqual(['post-2']);
+});

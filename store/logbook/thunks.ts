@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { buildBagFields, findOpenBag } from '../../domain/bag';
+import { buildNewBag, findOpenBag } from '../../domain/bag';
 import type { BrewFormOutput } from '../../domain/brewForm';
 import { buildPhotoFields } from '../../domain/records';
 import { bagAdded, brewAdded, brewUpdated } from '../records/actions';
@@ -20,7 +20,7 @@ function resolveBagId({ bagId, catalogCoffee }: BrewFormOutput): AppThunk<string
     if (openBag !== undefined) {
       return openBag.id;
     }
-    const newBag = buildBagFields(createUuid(), catalogCoffee);
+    const newBag = buildNewBag(createUuid(), catalogCoffee);
     dispatch(bagAdded(newBag));
     return newBag.id;
   };

@@ -1,14 +1,13 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { buildPhotoFields, hasPhoto, type PhotoFields } from '../../../domain/records';
-import { pickResizedPhoto } from '../../../platform/pickResizedPhoto';
 import { usePlatform } from '../../../platform/PlatformProvider';
-import { FieldError } from '../../FieldError';
 import { FormTextField } from '../../FormTextField';
 import { IconButton } from '../../IconButton';
+import { usePhotoChooser } from '../../usePhotoChooser';
 import { RecordPhoto } from '../RecordPhoto';
 import type { BrewFormControl } from './brewFormControl';
 
@@ -19,24 +18,12 @@ interface NotesFieldProps {
 }
 
 export function NotesField({ control, savedPhoto }: NotesFieldProps): ReactElement {
-  const platform = usePlatform();
+  const { files } = usePlatform();
   const { field } = useController({ control, name: 'photoChange' });
-  const [photoStatus, setPhotoStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
+  const { isChoosing, choosePhoto } = usePhotoChooser(async ({ uri }) =>
+    field.onChange({ fileName: await files.persistPhoto(uri) }),
+  );
   const photo = field.value === null ? savedPhoto : buildPhotoFields(field.value.fileName);
-
-  async function attachPhoto(): Promise<void> {
-    setPhotoStatus('loading');
-    try {
-      const pickedPhoto = await pickResizedPhoto(platform);
-      if (pickedPhoto !== null) {
-        field.onChange({ fileName: await platform.files.persistPhoto(pickedPhoto.uri) });
-      }
-      setPhotoStatus('idle');
-    } catch (error) {
-      platform.crashReporter.reportError(error);
-      setPhotoStatus('failed');
-    }
-  }
 
   return (
     <>
@@ -51,15 +38,12 @@ export function NotesField({ control, savedPhoto }: NotesFieldProps): ReactEleme
             variant="plain"
             icon={ImagePlus}
             label="Choose a photo"
-            loading={photoStatus === 'loading'}
-            onPress={() => void attachPhoto()}
+            loading={isChoosing}
+            onPress={choosePhoto}
             className="-mr-3 self-start"
           />
         }
       />
-      {photoStatus === 'failed' && (
-        <FieldError message="We couldn't use that photo. Try another one." />
-      )}
       {photo && hasPhoto(photo) && (
         <View>
           <RecordPhoto

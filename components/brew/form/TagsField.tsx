@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { deduplicateTags, getTagsError, listTagChoices, parseTags } from '../../../domain/tags';
+import { splitNames } from '../../../domain/names';
+import { deduplicateTags, getTagsError, listTagChoices } from '../../../domain/tags';
 import { BottomSheet } from '../../BottomSheet';
 import { Button } from '../../Button';
 import { Chip } from '../../Chip';
@@ -45,7 +46,7 @@ export function TagsField({ control, suggestedTags }: TagsFieldProps): ReactElem
   }
 
   function addTypedTags(): void {
-    if (applyTags(deduplicateTags([...tags, ...parseTags(typedText)]))) {
+    if (applyTags(deduplicateTags([...tags, ...splitNames(typedText)]))) {
       setTypedText('');
       setIsSheetVisible(false);
     }
