@@ -157,6 +157,22 @@ func TestPurgeLeavesNothingOfTheUserAfterRedisWasFlushed(t *testing.T) {
 	assert.Zero(t, server.CountRows(t, "roasters"))
 }
 
+func TestPurgeErasesSharedValuesOfACoffeeThatAnotherUserLogsPrivately(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user, bag := server.CreateTestUser(t), apitest.BuildBag("RIDGE ROASTERS", "GUJI")
+	bag.OriginRegion, bag.Barcode = new("hambela"), new("012345678905")
+	user.CreateBrew(t, user.PushBag(t, bag).ID, api.VisibilityPublic)
+	server.CreateTestUser(t).CreateBag(t, "Ridge Roasters", "Guji")
+	deleteAccount(t, user)
+
+	server.RunCleanup(t)
+
+	for _, value := range []string{bag.RoasterName, bag.BeanName, *bag.OriginRegion, *bag.Barcode} {
+		assert.Empty(t, listTablesContaining(t, server, value), value)
+	}
+}
+
 func TestPurgeKeepsAnotherUsersLogbookOfTheSameCoffee(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -6,7 +6,6 @@ import (
 	"sync"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -19,12 +18,6 @@ func shareBag(t *testing.T, user *apitest.User, write api.BagWrite) api.Bag {
 	bag := user.PushBag(t, write)
 	user.CreateBrew(t, bag.ID, api.VisibilityPublic)
 	return bag
-}
-
-func getCoffeeAsNewUser(t *testing.T, server *apitest.Server, coffeeID uuid.UUID) api.CoffeeDetail {
-	response := apitest.Must(server.CreateTestUser(t).GetCoffeeWithResponse(t.Context(), coffeeID))
-	require.NotNil(t, response.JSON200, "%s", response.Body)
-	return *response.JSON200
 }
 
 func TestBagsWithEqualNameKeysLinkToOneCoffee(t *testing.T) {
@@ -108,7 +101,7 @@ func TestFirstSharedBagGivesThePublicSpelling(t *testing.T) {
 	bag := shareBag(t, server.CreateTestUser(t), apitest.BuildBag("Ridge  Roasters", "Guji"))
 	shareBag(t, server.CreateTestUser(t), apitest.BuildBag("ridge roasters", "guji"))
 
-	coffee := getCoffeeAsNewUser(t, server, bag.CoffeeID)
+	coffee := server.CreateTestUser(t).ReadCoffee(t, bag.CoffeeID)
 
 	assert.Equal(t, "Ridge Roasters", coffee.RoasterName)
 	assert.Equal(t, "Guji", coffee.BeanName)
@@ -123,7 +116,7 @@ func TestLaterSharedBagFillsOnlyEmptyFields(t *testing.T) {
 	bag := shareBag(t, server.CreateTestUser(t), first)
 	shareBag(t, server.CreateTestUser(t), later)
 
-	coffee := getCoffeeAsNewUser(t, server, bag.CoffeeID)
+	coffee := server.CreateTestUser(t).ReadCoffee(t, bag.CoffeeID)
 
 	assert.Equal(t, new("Ethiopia"), coffee.OriginCountry)
 	assert.Equal(t, new(api.ProcessWashed), coffee.Process)
@@ -139,7 +132,7 @@ func TestPrivateBagFillsNoFieldOfPublicCoffee(t *testing.T) {
 
 	user.PushBag(t, privateBag)
 
-	assert.Nil(t, getCoffeeAsNewUser(t, server, sharedBag.CoffeeID).OriginCountry)
+	assert.Nil(t, server.CreateTestUser(t).ReadCoffee(t, sharedBag.CoffeeID).OriginCountry)
 }
 
 func TestRenamedBagMovesItsPublicBrewsToTheNewCoffee(t *testing.T) {
@@ -149,7 +142,7 @@ func TestRenamedBagMovesItsPublicBrewsToTheNewCoffee(t *testing.T) {
 	edit := apitest.BuildBagEdit(shareBag(t, user, apitest.BuildBag("Ridqe Roasters", "Guji")))
 	edit.RoasterName = "Ridge Roasters"
 
-	coffee := getCoffeeAsNewUser(t, server, user.PushBag(t, edit).CoffeeID)
+	coffee := server.CreateTestUser(t).ReadCoffee(t, user.PushBag(t, edit).CoffeeID)
 
 	assert.Equal(t, "Ridge Roasters", coffee.RoasterName)
 	assert.Equal(t, 1, coffee.PublicBrewCount)

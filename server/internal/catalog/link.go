@@ -34,10 +34,7 @@ func LinkBags(tx *gorm.DB, userID uuid.UUID, bags []model.Bag) error {
 	if len(bags) == 0 {
 		return nil
 	}
-	roasterKeys := make([]string, len(bags))
-	for i, bag := range bags {
-		roasterKeys[i] = text.NameKey(bag.RoasterName)
-	}
+	roasterKeys := listRoasterKeys(bags)
 	roasterIDs, err := findOrCreateRoasters(tx, roasterKeys)
 	if err != nil {
 		return err
@@ -55,6 +52,14 @@ func LinkBags(tx *gorm.DB, userID uuid.UUID, bags []model.Bag) error {
 		bags[i].CoffeeID = coffeeIDs[coffeeKeys[i]]
 	}
 	return nil
+}
+
+func listRoasterKeys(bags []model.Bag) []string {
+	nameKeys := make([]string, len(bags))
+	for i, bag := range bags {
+		nameKeys[i] = text.NameKey(bag.RoasterName)
+	}
+	return nameKeys
 }
 
 func findOrCreateRoasters(tx *gorm.DB, nameKeys []string) (map[string]uuid.UUID, error) {

@@ -3,6 +3,7 @@ package catalog
 import (
 	"cmp"
 	"fmt"
+	"reflect"
 	"slices"
 	"strings"
 
@@ -26,39 +27,55 @@ func PublishCoffee(tx *gorm.DB, userID, coffeeID uuid.UUID) error {
 	return PublishBags(tx, bags)
 }
 
-// PublishBags copies the names and details of shared bags into the empty fields of their coffees
-// and roasters. It never replaces a published value.
+// PublishBags copies the names and details of one user's shared bags into their coffees and roasters.
+// Where another bag is shared too, they fill only the empty fields. Elsewhere they replace every
+// field, so a correction takes effect and no value of a bag that is private again reappears.
 func PublishBags(tx *gorm.DB, bags []model.Bag) error {
 	if len(bags) == 0 {
 		return nil
 	}
+	if err := publishCoffees(tx, bags); err != nil {
+		return fmt.Errorf("publish coffees: %w", err)
+	}
+	if err := publishRoasters(tx, bags); err != nil {
+		return fmt.Errorf("publish roasters: %w", err)
+	}
+	return nil
+}
+
+func publishCoffees(tx *gorm.DB, bags []model.Bag) error {
 	coffeeIDs := make([]uuid.UUID, len(bags))
 	bagsByCoffeeID := make(map[uuid.UUID][]model.Bag)
 	for i, bag := range bags {
 		coffeeIDs[i] = bag.CoffeeID
 		bagsByCoffeeID[bag.CoffeeID] = append(bagsByCoffeeID[bag.CoffeeID], bag)
 	}
-	var coffees []model.Coffee
-	if err := tx.Clauses(database.ForNoKeyUpdate).Order("id").Find(&coffees, "id IN ?", coffeeIDs).Error; err != nil {
-		return fmt.Errorf("lock coffees: %w", err)
+	coffees, sharedIDs, err := lockRows[model.Coffee](tx, gorm.Expr("id IN ?", coffeeIDs), buildSharedCoffeeCondition(bags))
+	if err != nil {
+		return err
 	}
 
 	var changedCoffees []model.Coffee
 	for _, stored := range coffees {
-		if filled := fillCoffee(stored, bagsByCoffeeID[stored.ID]); filled != stored {
-			filled.SearchText = new(buildCoffeeSearchText(filled, bagsByCoffeeID[stored.ID][0].RoasterName))
-			changedCoffees = append(changedCoffees, filled)
+		coffee := stored
+		if !slices.Contains(sharedIDs, stored.ID) {
+			coffee = removePublishedValues(stored)
+		}
+		if coffee = fillCoffee(coffee, bagsByCoffeeID[stored.ID]); !reflect.DeepEqual(coffee, stored) {
+			changedCoffees = append(changedCoffees, coffee)
 		}
 	}
-	if len(changedCoffees) == 0 {
-		return nil
+	return updateRows(tx, changedCoffees, publishedCoffeeColumns)
+}
+
+func removePublishedValues(coffee model.Coffee) model.Coffee {
+	return model.Coffee{
+		ID:        coffee.ID,
+		RoasterID: coffee.RoasterID,
+		NameKey:   coffee.NameKey,
+		CreatedBy: coffee.CreatedBy,
+		CreatedAt: coffee.CreatedAt,
 	}
-	err := updateRows(tx, changedCoffees,
-		"bean_name", "origin_country", "origin_region", "process", "roast_level", "barcode", "search_text")
-	if err != nil {
-		return fmt.Errorf("publish coffees: %w", err)
-	}
-	return publishRoasters(tx, bags)
 }
 
 func fillCoffee(coffee model.Coffee, bags []model.Bag) model.Coffee {
@@ -70,6 +87,7 @@ func fillCoffee(coffee model.Coffee, bags []model.Bag) model.Coffee {
 		coffee.RoastLevel = cmp.Or(coffee.RoastLevel, bag.RoastLevel)
 		coffee.Barcode = cmp.Or(coffee.Barcode, bag.Barcode)
 	}
+	coffee.SearchText = new(buildCoffeeSearchText(coffee, bags[0].RoasterName))
 	return coffee
 }
 
@@ -84,31 +102,39 @@ func buildCoffeeSearchText(coffee model.Coffee, roasterName string) string {
 }
 
 func publishRoasters(tx *gorm.DB, bags []model.Bag) error {
-	nameKeys := make([]string, len(bags))
-	for i, bag := range bags {
-		nameKeys[i] = text.NameKey(bag.RoasterName)
-	}
-	var roasters []model.Roaster
-	err := tx.Clauses(database.ForNoKeyUpdate).Order("id").Find(&roasters, "name_key IN ? AND name IS NULL", nameKeys).Error
+	nameKeys := listRoasterKeys(bags)
+	isShared := buildRoasterCondition(buildSharedCoffeeCondition(bags))
+	roasters, sharedIDs, err := lockRows[model.Roaster](tx, gorm.Expr("name_key IN ?", nameKeys), isShared)
 	if err != nil {
-		return fmt.Errorf("lock roasters: %w", err)
+		return err
 	}
-	if len(roasters) == 0 {
-		return nil
+
+	var changedRoasters []model.Roaster
+	for _, roaster := range roasters {
+		name := text.CollapseWhitespace(bags[slices.Index(nameKeys, roaster.NameKey)].RoasterName)
+		if roaster.Name == nil || (*roaster.Name != name && !slices.Contains(sharedIDs, roaster.ID)) {
+			roaster.Name, roaster.SearchText = &name, new(text.SearchKey(name))
+			changedRoasters = append(changedRoasters, roaster)
+		}
 	}
-	for i, roaster := range roasters {
-		name := bags[slices.Index(nameKeys, roaster.NameKey)].RoasterName
-		roasters[i].Name = new(text.CollapseWhitespace(name))
-		roasters[i].SearchText = new(text.SearchKey(name))
+	return updateRows(tx, changedRoasters, publishedRoasterColumns)
+}
+
+// lockRows returns the rows of selection, and the ids of those that meet isShared. A second
+// statement evaluates isShared, so that it sees the transactions that held the locks before.
+func lockRows[Row any](tx *gorm.DB, selection, isShared clause.Expr) (rows []Row, sharedIDs []uuid.UUID, err error) {
+	if err := tx.Clauses(database.ForNoKeyUpdate).Where(selection).Order("id").Find(&rows).Error; err != nil {
+		return nil, nil, err
 	}
-	if err := updateRows(tx, roasters, "name", "search_text"); err != nil {
-		return fmt.Errorf("publish roasters: %w", err)
-	}
-	return nil
+	err = tx.Model(new(Row)).Where(selection).Where(isShared).Pluck("id", &sharedIDs).Error
+	return rows, sharedIDs, err
 }
 
 // updateRows writes columns of existing rows in one statement, as an upsert that always conflicts.
-func updateRows[Row any](tx *gorm.DB, rows []Row, columns ...string) error {
+func updateRows[Row any](tx *gorm.DB, rows []Row, columns []string) error {
+	if len(rows) == 0 {
+		return nil
+	}
 	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(columns)}
 	return tx.Clauses(upsert).Create(rows).Error
 }
