@@ -21,8 +21,10 @@ var codePattern = regexp.MustCompile(`\b\d{6}\b`)
 
 // Mailbox is an SMTP server on loopback that keeps the messages it receives.
 type Mailbox struct {
-	// IsRefusing makes the server reject every recipient with a temporary error.
-	IsRefusing atomic.Bool
+	// RefusalStatus, unless it is 0, is the SMTP status with which the server rejects every recipient.
+	RefusalStatus atomic.Int32
+	// IsDisconnectingEarly makes the server close the connection as soon as it has accepted a message.
+	IsDisconnectingEarly atomic.Bool
 
 	address  string
 	messages chan receivedMessage
@@ -37,8 +39,8 @@ func NewMailbox(t testing.TB) *Mailbox {
 	t.Helper()
 	listener := listenOnLoopback(t)
 	mailbox := &Mailbox{address: listener.Addr().String(), messages: make(chan receivedMessage, mailboxCapacity)}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &smtpSession{mailbox: mailbox}, nil
+	server := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		return &smtpSession{mailbox: mailbox, connection: connection.Conn()}, nil
 	}))
 	result := make(chan error, 1)
 	go func() { result <- server.Serve(listener) }()
@@ -71,17 +73,24 @@ func (m *Mailbox) CountMessages() int {
 
 // smtpSession implements smtp.Session.
 type smtpSession struct {
-	mailbox   *Mailbox
-	recipient string
+	mailbox    *Mailbox
+	connection net.Conn
+	recipient  string
 }
 
 func (*smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (*smtpSession) Reset()                               {}
 func (*smtpSession) Logout() error                        { return nil }
 
+// Reset runs after the reply to each message.
+func (s *smtpSession) Reset() {
+	if s.mailbox.IsDisconnectingEarly.Load() && s.recipient != "" {
+		closeConnection(s.connection)
+	}
+}
+
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
-	if s.mailbox.IsRefusing.Load() {
-		return &smtp.SMTPError{Code: 451, Message: "cannot deliver to " + recipient + " now"}
+	if status := s.mailbox.RefusalStatus.Load(); status != 0 {
+		return &smtp.SMTPError{Code: int(status), Message: "cannot deliver to " + recipient}
 	}
 	s.recipient = recipient
 	return nil

@@ -111,15 +111,28 @@ func TestRefusedCodeMailIsRetried(t *testing.T) {
 	mailbox := apitest.NewMailbox(t)
 	server := apitest.NewServer(t, mailbox.Configure)
 	server.StartWorker(t)
-	mailbox.IsRefusing.Store(true)
+	mailbox.RefusalStatus.Store(451)
 	requestCode(t, server, "maya@example.com")
 	server.Log.WaitForText(t, "SMTP status 451")
 
-	mailbox.IsRefusing.Store(false)
+	mailbox.RefusalStatus.Store(0)
 
 	verification := api.CodeVerification{Email: "maya@example.com", Code: mailbox.ReceiveCode(t, "maya@example.com")}
 	assert.Equal(t, http.StatusOK, apitest.Must(server.Guest.VerifyCodeWithResponse(t.Context(), verification)).StatusCode())
 	assert.NotContains(t, server.Log.String(), "maya@example.com")
+}
+
+func TestCodeMailToRejectedRecipientIsNotRetried(t *testing.T) {
+	t.Parallel()
+	mailbox := apitest.NewMailbox(t)
+	server := apitest.NewServer(t, mailbox.Configure)
+	server.StartWorker(t)
+	mailbox.RefusalStatus.Store(550)
+
+	requestCode(t, server, "maya@example.com")
+	server.Log.WaitForText(t, "Retry exhausted")
+
+	assert.Equal(t, 1, strings.Count(server.Log.String(), "SMTP status 550"))
 }
 
 func TestSyncRetriedAfterDroppedResponseDuplicatesNothing(t *testing.T) {

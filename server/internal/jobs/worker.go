@@ -15,6 +15,7 @@ import (
 	"peaberry/internal/account"
 	"peaberry/internal/auth"
 	"peaberry/internal/catalog"
+	"peaberry/internal/mail"
 	"peaberry/internal/media"
 	"peaberry/internal/ratelimit"
 )
@@ -81,7 +82,11 @@ func (w Worker) sendCodeMail(ctx context.Context, task *asynq.Task) error {
 	if err != nil {
 		return fmt.Errorf("parse code id: %w: %w", err, asynq.SkipRetry)
 	}
-	return w.Auth.SendCode(ctx, codeID)
+	err = w.Auth.SendCode(ctx, codeID)
+	if errors.Is(err, mail.ErrRecipientRejected) {
+		return fmt.Errorf("%w: %w", err, asynq.SkipRetry)
+	}
+	return err
 }
 
 // runCleanup runs every step even if one fails. The catalog comes after the accounts that refer to it.
@@ -92,6 +97,7 @@ func (w Worker) runCleanup(ctx context.Context, _ *asynq.Task) error {
 		w.Media.PurgeUnattached(ctx),
 		w.Accounts.PurgeDeleted(ctx),
 		catalog.PurgeUnreferenced(w.DB.WithContext(ctx)),
+		catalog.ClearUnshared(w.DB.WithContext(ctx)),
 	)
 }
 

@@ -20,6 +20,12 @@ Enter it in the app to sign in. It works once and expires %d minutes after you a
 If you didn't ask for a code, you can ignore this e-mail.
 `
 
+// minPermanentFailureStatus is the first SMTP status after which a retry cannot succeed.
+const minPermanentFailureStatus = 500
+
+// ErrRecipientRejected means that the SMTP server permanently refuses the recipient.
+var ErrRecipientRejected = errors.New("recipient rejected")
+
 // Sender delivers messages through one SMTP server. It is safe for concurrent use.
 type Sender struct {
 	client *gomail.Client
@@ -82,12 +88,18 @@ func (s *Sender) SendSignInCode(ctx context.Context, recipient, code string, lif
 	message.SetBodyString(gomail.TypeTextPlain, fmt.Sprintf(signInCodeBody, code, int(lifetime.Minutes())))
 
 	err := s.client.DialAndSendWithContext(ctx, message)
-	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+	if message.IsDelivered() {
+		// err can only concern the RSET or QUIT that follows. A retry would invalidate the delivered code.
+		return nil
+	}
+	sendError, ok := errors.AsType[*gomail.SendError](err)
+	switch {
+	case !ok:
+		return fmt.Errorf("send mail: %w", err)
+	case sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= minPermanentFailureStatus:
+		return fmt.Errorf("send mail: %w with SMTP status %d", ErrRecipientRejected, sendError.ErrorCode())
+	default:
 		// SendError's own message lists the recipients.
 		return fmt.Errorf("send mail: %s failed with SMTP status %d", sendError.Reason, sendError.ErrorCode())
 	}
-	if err != nil {
-		return fmt.Errorf("send mail: %w", err)
-	}
-	return nil
 }

@@ -41,3 +41,16 @@ func TestSenderRequiresSTARTTLSByDefault(t *testing.T) {
 
 	assert.ErrorContains(t, err, "STARTTLS")
 }
+
+func TestSendSucceedsWhenConnectionClosesAfterDelivery(t *testing.T) {
+	var cfg config.Config
+	mailbox := apitest.NewMailbox(t)
+	mailbox.Configure(&cfg)
+	mailbox.IsDisconnectingEarly.Store(true)
+	sender := apitest.Must(mail.NewSender(cfg.SMTPURL, from))
+
+	err := sender.SendSignInCode(t.Context(), "maya@example.com", "123456", time.Minute)
+
+	require.NoError(t, err)
+	assert.Equal(t, "123456", mailbox.ReceiveCode(t, "maya@example.com"))
+}
