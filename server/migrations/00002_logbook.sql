@@ -82,6 +82,7 @@ CREATE TABLE brews (
     -- equal when a renamed bag is linked to another coffee.
     FOREIGN KEY (coffee_id, user_id, bag_id) REFERENCES bags (coffee_id, user_id, id) ON UPDATE CASCADE
 );
+CREATE INDEX brews_photo_key_idx ON brews (photo_key) WHERE photo_key IS NOT NULL;
 
 CREATE TABLE brew_tombstones (
     user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -12,11 +12,11 @@ import (
 
 const characterNotInRepertoireCode = "22021"
 
-// unavailableErrorClasses are the SQLSTATE classes for a connection exception, insufficient
-// resources and operator intervention (shutdown or statement timeout).
-var unavailableErrorClasses = []string{"08", "53", "57"}
+// unavailableErrorClasses are the SQLSTATE classes for a connection exception, a deadlock,
+// insufficient resources and operator intervention (shutdown or statement timeout).
+var unavailableErrorClasses = []string{"08", "40", "53", "57"}
 
-// IsUnavailable reports whether err is a connection failure or timeout that a retry can overcome.
+// IsUnavailable reports whether err is a connection failure, deadlock or timeout that a retry can overcome.
 func IsUnavailable(err error) bool {
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return slices.Contains(unavailableErrorClasses, postgresError.Code[:2])
