@@ -21,9 +21,8 @@ var errInvalidSession = apperror.New(api.ErrorCodeUnauthenticated, "session toke
 
 // Session is an authenticated session with its user as currently stored.
 type Session struct {
-	ID        uuid.UUID
-	User      model.User
-	ExpiresAt time.Time
+	ID   uuid.UUID
+	User model.User
 }
 
 // Grant is the result of a sign-up or sign-in.
@@ -43,7 +42,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Session, erro
 	if err != nil {
 		return Session{}, errInvalidSession
 	}
-	session := Session{ExpiresAt: claims.ExpiresAt.Time}
+	var session Session
 	if session.ID, err = uuid.Parse(claims.ID); err != nil {
 		return Session{}, errInvalidSession
 	}

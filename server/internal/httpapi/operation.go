@@ -83,7 +83,7 @@ func (o operation) isUpload() bool {
 
 // isStream reports whether the response may outlast requestTimeout.
 func (o operation) isStream() bool {
-	return o.route.Path == "/feed/socket" || o.route.Path == "/export"
+	return o.route.Path == "/export"
 }
 
 func (o operation) getMaxBodyBytes() int64 {

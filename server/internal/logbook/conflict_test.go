@@ -127,3 +127,15 @@ func TestVisibilityResolution(t *testing.T) {
 		})
 	}
 }
+
+func TestLosingWriteMakesBrewPrivateWhileItsBagIsRenamed(t *testing.T) {
+	t.Parallel()
+	user, bag := createUserWithBag(t)
+	rename, edit := apitest.BuildBagEdit(bag), apitest.BuildBrewEdit(user.CreateBrew(t, bag.ID, api.VisibilityPublic))
+	rename.BeanName = "Huila"
+	edit.BaseVersion, edit.UpdatedAt, edit.Visibility = 0, march1, new("private")
+
+	user.Sync(t, api.SyncRequest{Bags: &[]api.BagWrite{rename}, Brews: &[]api.BrewWrite{edit}})
+
+	assert.Equal(t, api.VisibilityPrivate, user.GetBrew(t, edit.ID).Visibility)
+}

@@ -57,7 +57,8 @@ func (p *push) applyChanges() error {
 	if p.request.countChanges() == 0 {
 		return nil
 	}
-	steps := []func() error{p.loadRecords, p.writeBags, p.writeBrews, p.deleteBrews, p.deleteBags}
+	// Brews are loaded after the bags are written, because renaming a bag changes their coffee_id.
+	steps := []func() error{p.loadPhotoKeys, p.loadBags, p.writeBags, p.loadBrews, p.writeBrews, p.deleteBrews, p.deleteBags}
 	for _, runStep := range steps {
 		if err := runStep(); err != nil {
 			return err
@@ -69,7 +70,7 @@ func (p *push) applyChanges() error {
 	return saveSyncVersion(p.tx, p.user.ID, p.version)
 }
 
-func (p *push) loadRecords() error {
+func (p *push) loadBags() error {
 	bagIDs := p.request.listBagIDs()
 	for _, write := range p.request.Brews {
 		bagIDs = append(bagIDs, write.BagID)
@@ -81,7 +82,10 @@ func (p *push) loadRecords() error {
 	for _, bag := range bags {
 		p.bags[bag.ID] = bag
 	}
+	return nil
+}
 
+func (p *push) loadBrews() error {
 	brews, err := findRecords[model.Brew](p.tx, p.user.ID, p.request.listBrewIDs())
 	if err != nil {
 		return err
@@ -97,7 +101,10 @@ func (p *push) loadRecords() error {
 	for _, tombstone := range tombstones {
 		p.isBrewDeleted[tombstone.ID] = true
 	}
+	return nil
+}
 
+func (p *push) loadPhotoKeys() (err error) {
 	p.ownedPhotoKeys, err = media.FilterOwnedKeys(p.tx, p.user.ID, p.request.listPhotoKeys())
 	return err
 }
