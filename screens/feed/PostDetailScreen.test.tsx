@@ -161,6 +161,17 @@ describe('comments', () => {
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('A hand grinder.');
   });
 
+  test('sending again removes the earlier failure', async () => {
+    const { user, api } = await renderPost(buildPost());
+    api.failNextRequest('POST /posts/:id/comments');
+    await sendComment(user, 'A hand grinder.');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    await user.press(screen.getByRole('button', { name: 'Send comment' }));
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   test('Retry after a lost response shows the comment once', async () => {
     const { user, api } = await renderPost(buildPost());
     api.failNextRequest('POST /posts/:id/comments', 'lostResponse');

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { buildNewBag, findOpenBag } from '../../domain/bag';
 import type { BrewFormOutput } from '../../domain/brewForm';
 import { buildPhotoFields } from '../../domain/records';
+import { getElapsedSec } from '../../domain/timer';
 import { bagAdded, brewAdded, brewUpdated } from '../records/actions';
 import { selectBrewById } from '../records/selectors';
 import type { AppThunk } from '../types';
@@ -29,7 +30,8 @@ function resolveBagId({ bagId, catalogCoffee }: BrewFormOutput): AppThunk<string
 /** Updates the brew with `id`, or adds it if there is none. */
 export function saveBrew(id: string, output: BrewFormOutput): AppThunk<void> {
   return (dispatch, getState) => {
-    const { brewedAt, visibility, photoChange } = output;
+    const { brewedAt, visibility, photoChange, timerStartedAtMs } = output;
+    const timerSec = timerStartedAtMs === null ? null : getElapsedSec(timerStartedAtMs, Date.now());
     const changes = {
       bagId: dispatch(resolveBagId(output)),
       method: output.method,
@@ -37,7 +39,7 @@ export function saveBrew(id: string, output: BrewFormOutput): AppThunk<void> {
       waterG: output.waterG,
       grind: output.grind,
       tempC: output.tempC,
-      timeSec: output.timeSec,
+      timeSec: output.timeSec ?? timerSec,
       rating: output.rating,
       tags: output.tags,
       notes: output.notes,
