@@ -29,6 +29,14 @@ const BABEL_OPTIONS = {
   caller: { name: 'metro', bundler: 'jest', platform: 'ios', engine: 'hermes' },
 };
 
+/** Animations, debounces and `findBy` timeouts take no real time and ignore the machine's load. */
+const FAKE_TIMERS = {
+  enableGlobally: true,
+  now: Date.parse('2026-03-11T12:00:00'),
+  // React's scheduler runs on these.
+  doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+};
+
 const logicProject = {
   displayName: 'logic',
   roots: LOGIC_DIRECTORIES,
@@ -40,6 +48,7 @@ const logicProject = {
     ],
   },
   transformIgnorePatterns: ['/node_modules/(?!uuid)'],
+  fakeTimers: FAKE_TIMERS,
 };
 
 const nativeProject = {
@@ -61,13 +70,7 @@ const nativeProject = {
     '\\.mjs$': ['babel-jest', BABEL_OPTIONS],
   },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGE_PREFIXES.join('|')})`],
-  // Animations, debounces and `findBy` timeouts take no real time and ignore the machine's load.
-  fakeTimers: {
-    enableGlobally: true,
-    now: Date.parse('2026-03-11T12:00:00'),
-    // React's scheduler runs on these.
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  },
+  fakeTimers: FAKE_TIMERS,
 };
 
 module.exports = {

@@ -16,7 +16,6 @@ function buildProps() {
   return { mode: 'date', title: 'Roast date', value, onConfirm: jest.fn(), onCancel: jest.fn() };
 }
 
-jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
 
 describe('on iOS', () => {

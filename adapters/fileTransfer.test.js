@@ -30,7 +30,6 @@ function mockPendingRequest() {
   BlobUtil.fetch.mockReturnValue(Object.assign(task, { cancel }));
 }
 
-jest.useFakeTimers();
 beforeEach(() => BlobUtil.fetch.mockReset());
 
 test('uploadImage sends the text fields and the decoded file path as a multipart form', async () => {

@@ -2,8 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { BottomSheet } from './BottomSheet';
 
-jest.useFakeTimers();
-
 function renderSheet() {
   const onClose = jest.fn();
   render(

@@ -2,8 +2,6 @@ import { act, renderHook, screen, userEvent } from '@testing-library/react-nativ
 import { useToast, type ToastOptions } from './ToastContext';
 import { ToastProvider } from './ToastProvider';
 
-jest.useFakeTimers();
-
 function renderToastProvider() {
   const { result } = renderHook(useToast, { wrapper: ToastProvider });
   return { showToast: (options: ToastOptions) => act(() => result.current.showToast(options)) };

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildIdentity, createTestUser, readOneTimeCode } from './support/accounts';
 import { goOffline, goOnline } from './support/device';
 import { test } from './support/fixtures';
+import { openSettings } from './support/screens';
 
 const NEW_PASSWORD = 'another long password';
 
@@ -73,8 +74,7 @@ test('a revoked session returns to Sign in', async ({ openApp }) => {
 test('a deleted account can no longer sign in', async ({ openApp }) => {
   const user = await createTestUser();
   const page = await openApp({ user });
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
+  await openSettings(page);
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await page.getByRole('button', { name: 'Delete my account' }).click();

@@ -9,13 +9,10 @@ import {
 import { goOffline, goOnline, restartApp } from './support/device';
 import { test } from './support/fixtures';
 import { createBag, createBrew, createPost } from './support/records';
+import { getButton, openSettings } from './support/screens';
 
 // Every open feed counts every new post, so the tests that publish run in this file, one at a time.
 test.describe.configure({ mode: 'default' });
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getPostCard(page: Page, text: string) {
   return page.getByRole('article').filter({ hasText: text });
@@ -89,8 +86,7 @@ test('Acceptance check 11: Report threshold', async ({ openApp }) => {
   await reporterPage.getByRole('button', { name: 'Spam' }).click();
 
   await expect(getPostCard(curatorPage, post.text)).toBeHidden();
-  await curatorPage.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(curatorPage, 'Settings').click();
+  await openSettings(curatorPage);
   await curatorPage.getByRole('button', { name: 'Curation' }).click();
   await expect(getPostCard(curatorPage, post.text)).toContainText('Hidden · 3 reports');
 });

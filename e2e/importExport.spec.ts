@@ -3,13 +3,9 @@ import type { Bag, Brew } from '../services/api/generated';
 import { createTestUser, type TestUser } from './support/accounts';
 import { test } from './support/fixtures';
 import { createBag, createBrew } from './support/records';
+import { openSettings } from './support/screens';
 
 const PHOTO_PATH = 'dev/public/bags/gatomboya.jpg';
-
-async function openSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Settings' }).click();
-}
 
 async function exportLogbook(page: Page) {
   await openSettings(page);

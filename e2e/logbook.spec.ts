@@ -3,16 +3,13 @@ import { createTestUser, type TestUser } from './support/accounts';
 import { goOffline, goOnline } from './support/device';
 import { test } from './support/fixtures';
 import { createBag, createBrew } from './support/records';
+import { getButton } from './support/screens';
 
 async function createUserWithBrew(): Promise<TestUser> {
   const user = await createTestUser();
   const bag = await createBag(user, { beanName: 'Guji Hambela' });
   await createBrew(user, bag, { method: 'aeropress', doseG: 15, waterG: 220, rating: 4 });
   return user;
-}
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function getField(page: Page, name: string): Locator {

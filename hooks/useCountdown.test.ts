@@ -1,8 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useCountdown } from './useCountdown';
 
-jest.useFakeTimers();
-
 test('time during which timers were suspended counts', () => {
   const { result } = renderHook(() => useCountdown(30));
 

@@ -16,9 +16,14 @@ function createOfflineStore(options: TestStoreOptions) {
   return createTestStore({ ...options, platform: createTestPlatform({ isOnline: false }) });
 }
 
-function failWrites(platform: PlatformServices) {
-  return jest.spyOn(openRecordStorage(platform), 'setString').mockImplementation(() => {
-    throw new Error('no space left on device');
+function failBrewWrites(platform: PlatformServices) {
+  const storage = openRecordStorage(platform);
+  const { setString } = storage;
+  return jest.spyOn(storage, 'setString').mockImplementation((key, value) => {
+    if (key.startsWith('brews/')) {
+      throw new Error('no space left on device');
+    }
+    setString(key, value);
   });
 }
 
@@ -74,7 +79,7 @@ test('an unreadable record is restored from the server', async () => {
 describe('when storage refuses writes', () => {
   test('the failure is reported and the brew still syncs', async () => {
     const { store, platform, api } = await startSyncedStore({ bags: [buildBag()] });
-    failWrites(platform);
+    failBrewWrites(platform);
 
     store.dispatch(brewAdded(buildBrewFields()));
     await store.dispatch(syncNow());
@@ -85,7 +90,7 @@ describe('when storage refuses writes', () => {
 
   test('Retry writes the changes that were missed', async () => {
     const device = await createOfflineStore({ bags: [buildBag()] });
-    const setString = failWrites(device.platform);
+    const setString = failBrewWrites(device.platform);
     device.store.dispatch(brewAdded(buildBrewFields()));
     device.store.dispatch(brewAdded(buildBrewFields()));
     setString.mockRestore();
@@ -100,7 +105,7 @@ describe('when storage refuses writes', () => {
   test('the stored cursor does not skip the records that were pulled', async () => {
     const device = await startSyncedStore({ bags: [buildBag()] });
     device.api.logbook.saveBrew(buildBrew());
-    const setString = failWrites(device.platform);
+    const setString = failBrewWrites(device.platform);
     await device.store.dispatch(syncNow());
     setString.mockRestore();
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
 import type { Route } from '../../dev/api/inMemoryApi';
+import { pressButton } from '../../dev/testing/buttons';
 import { buildCoffee, buildDiscovery, buildRatedCoffee } from '../../dev/testing/catalogBuilders';
 import { buildComment, buildPost } from '../../dev/testing/postBuilders';
 import { renderApp, type RenderedApp } from '../../dev/testing/renderApp';
@@ -27,10 +28,6 @@ function renderCuration(queue: Partial<ReportQueue> = {}, api = createTestApi())
   api.setResponse('GET /curation/collections', { collections: [collection] });
   api.setResponse('PUT /curation/collections/:id', collection);
   return renderApp({ api, user: { role: 'curator' }, route: { name: 'Curation' } });
-}
-
-async function pressButton({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function openEditor(buttonName: string | RegExp) {

@@ -79,6 +79,7 @@ describe('list', () => {
   test('pull to refresh shows the new ranking', async () => {
     const { server } = await renderFeed();
     server.posts.reverse();
+    jest.setSystemTime(Date.now() + 1000);
 
     await act(async () => screen.getByTestId('feed-list').props.refreshControl.props.onRefresh());
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
 import { buildBag, buildBrew } from '../../dev/testing/builders';
+import { getButton } from '../../dev/testing/buttons';
 import { createTestPlatform } from '../../dev/testing/createTestPlatform';
 import { renderApp } from '../../dev/testing/renderApp';
 import * as recipeFormat from '../../domain/recipeFormat';
@@ -21,15 +22,10 @@ const twoCoffees = {
   ],
 };
 
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
 function getBrewRows() {
   return screen.queryAllByTestId('brew-row');
 }
 
-beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
 describe('Quick Log', () => {

@@ -1,15 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildBag, buildBrew } from '../../dev/testing/builders';
+import { getButton } from '../../dev/testing/buttons';
 import { renderApp, type RenderAppOptions } from '../../dev/testing/renderApp';
 import { selectBags, selectBrews } from '../../store/records/selectors';
 
 const bag = buildBag({ weightG: 250, roastDate: '2026-03-01' });
 
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
-beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 2, 11, 12) }));
+beforeEach(() => jest.setSystemTime(new Date(2026, 2, 11, 12)));
 
 describe('My bags', () => {
   function renderMyBags(options: RenderAppOptions) {

@@ -25,8 +25,6 @@ const rejectOnAbort: typeof fetch = input =>
   });
 
 describe('error texts', () => {
-  afterEach(() => jest.useRealTimers());
-
   test.each<[Failure, string]>([
     ['network', "Can't reach Peaberry. Check your connection."],
     [{ status: 500, code: 'internal_error' }, 'Something went wrong. Try again.'],
@@ -60,7 +58,6 @@ describe('error texts', () => {
     ['never settles', () => new Promise(() => {})],
   ])('a request times out when fetch %s', async (_behaviour, stalledFetch) => {
     const device = await createTestStore({ user: null });
-    jest.useFakeTimers();
     globalThis.fetch = stalledFetch;
 
     const error = requestProfileUpdate(device);
@@ -104,6 +101,16 @@ describe('uploads', () => {
     expect(api.listRequests('POST /scans')).toMatchObject([
       { token: 'token-1', body: { barcode: '4006381333931', locale: 'en-GB' } },
     ]);
+  });
+
+  test('a scan has a timeout of 15 seconds', async () => {
+    const { store, platform } = await createTestStore();
+
+    await store.dispatch(scanPhoto);
+
+    expect(platform.uploader.uploadImage).toHaveBeenCalledWith(
+      expect.objectContaining({ timeoutMs: 15_000 }),
+    );
   });
 
   test.each<[Failure, object]>([

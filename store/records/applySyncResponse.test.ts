@@ -54,6 +54,17 @@ describe('a response', () => {
     expect(getBrewWrite(state)).toMatchObject({ notes: 'Mine', baseVersion: 2 });
   });
 
+  test("with another device's write leaves the base version of an edited bag unchanged", () => {
+    const initialState = recordsReducer(
+      buildState(),
+      bagUpdated({ id: BAG.id, changes: { weightG: 250 } }),
+    );
+
+    const state = receiveResponse(initialState, { bags: [buildStoredBag({ weightG: 500 })] });
+
+    expect(getBatch(state).bags).toMatchObject([{ weightG: 250, version: BAG.version }]);
+  });
+
   test('links a new bag to its coffee and keeps an edit made in flight', () => {
     const sentState = recordsReducer(buildRecordsState(), bagAdded(buildBagFields()));
     const editedState = recordsReducer(
@@ -77,6 +88,14 @@ describe('a response', () => {
 
     expect(state.brews.ids).toEqual([]);
     expect(getBatch(state).tombstones).toHaveLength(1);
+  });
+
+  test('does not bring back a bag that was deleted in flight', () => {
+    const initialState = recordsReducer(buildRecordsState({ bags: [BAG] }), bagDeleted(BAG.id));
+
+    const state = receiveResponse(initialState, { bags: [buildStoredBag()] });
+
+    expect(state.bags.ids).toEqual([]);
   });
 
   test('does not reject a record that was corrected in flight', () => {

@@ -8,7 +8,7 @@ import { tokenRejected } from '../../services/api/apiContext';
 import { generatedApi } from '../../services/api/generated';
 import { openUserStorage } from '../../services/persistence/userStorage';
 import { shareExport } from '../export/thunks';
-import { brewAdded } from '../records/actions';
+import { brewAdded, brewDeleted } from '../records/actions';
 import { selectBags, selectBrews } from '../records/selectors';
 import { syncRequested } from '../sync/slice';
 import { syncNow } from '../sync/thunks';
@@ -203,6 +203,20 @@ describe('sign-out', () => {
     await device.store.dispatch(syncNow());
 
     expect(selectBrews(device.store.getState())).toHaveLength(2);
+  });
+
+  test('keeps a pending deletion for the next sign-in', async () => {
+    const brew = buildBrew({ visibility: 'public' });
+    const device = await startSyncedStore({ brews: [brew] });
+    device.platform.networkStatus.setOnline(false);
+    device.store.dispatch(brewDeleted(brew.id));
+    await device.store.dispatch(signOut());
+    device.platform.networkStatus.setOnline(true);
+
+    await signIn(device);
+    await device.store.dispatch(syncNow());
+
+    expect(device.api.logbook.brews.rows.size).toBe(0);
   });
 
   test('deletes an exported file', async () => {

@@ -13,10 +13,6 @@ import { brewAdded } from '../records/actions';
 import { getBackoffMs } from './retryLoop';
 import { syncNow } from './thunks';
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-});
-
 async function startWithFailedPush(failure?: Failure) {
   const device = await startSyncedStore({ bags: [buildBag()] });
   device.api.failNextRequest(SYNC_ROUTE, failure);

@@ -38,10 +38,6 @@ const DOSE_REJECTION = {
   fields: [{ field: 'doseG', code: 'out_of_range' as const, message: 'doseG is out of range' }],
 };
 
-beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-});
-
 describe('pushing', () => {
   test('a new bag and brew reach the server', async () => {
     const { store, api } = await startSyncedStore();
