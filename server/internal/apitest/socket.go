@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"os"
 	"strings"
 	"testing"
 	"time"
@@ -60,11 +61,21 @@ func (s *Socket) ReceiveEvent(t testing.TB) api.FeedEvent {
 // ReceiveCloseCode skips events until the server closes the socket, and returns the close code.
 func (s *Socket) ReceiveCloseCode(t testing.TB) int {
 	t.Helper()
-	var err error
-	for err == nil {
-		_, _, err = s.connection.NextReader()
-	}
 	var closeError *websocket.CloseError
-	require.ErrorAs(t, err, &closeError)
+	require.ErrorAs(t, s.readUntilError(), &closeError)
 	return closeError.Code
+}
+
+// IsDisconnected skips events and reports whether the connection ends, with or without a close
+// frame, before the read deadline.
+func (s *Socket) IsDisconnected() bool {
+	return !os.IsTimeout(s.readUntilError())
+}
+
+func (s *Socket) readUntilError() error {
+	for {
+		if _, _, err := s.connection.NextReader(); err != nil {
+			return err
+		}
+	}
 }
