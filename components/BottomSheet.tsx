@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable } from 'react-native';
+import { Platform, Pressable, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ReactNativeModal } from 'react-native-modal';
@@ -27,6 +27,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -41,7 +42,7 @@ export function BottomSheet({
       animationOutTiming={durationsMs.medium}
       backdropTransitionOutTiming={durationsMs.medium}
       backdropOpacity={0.6}
-      deviceWidth={frame.width}
+      deviceWidth={width}
       deviceHeight={frame.height}
       customBackdrop={
         <Pressable

@@ -1,4 +1,4 @@
-import X from 'lucide-react-native/icons/x';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatDate, formatTimeOfDay } from '../domain/dates';
@@ -36,7 +36,7 @@ export function DateField({
   const clearButton = value && onClear && (
     <IconButton
       variant="plain"
-      icon={X}
+      icon={CircleX}
       label={`Clear ${fieldProps.label.toLowerCase()}`}
       onPress={onClear}
       className="-ml-2 -mr-3"

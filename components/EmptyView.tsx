@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShortWindow } from '../theme/useWindowSize';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 
@@ -34,11 +35,14 @@ export function EmptyView({
   compact = false,
   children,
 }: EmptyViewProps): ReactElement {
+  const isShort = useIsShortWindow();
+  const hasSmallIcon = compact || isShort;
   return (
     <View
       className={clsx(
-        'items-center justify-center px-gutter',
-        compact ? 'gap-2 py-4' : 'grow gap-5 py-8',
+        'items-center justify-center',
+        compact ? 'gap-2' : 'grow gap-5',
+        hasSmallIcon ? 'py-4' : 'py-8',
       )}
     >
       {illustration}
@@ -46,14 +50,14 @@ export function EmptyView({
         <View
           className={clsx(
             'rounded-full',
-            compact ? 'p-[18px]' : 'p-9',
+            hasSmallIcon ? 'p-[18px]' : 'p-9',
             ICON_VARIANTS[iconVariant].className,
           )}
         >
-          <Icon icon={icon} size={compact ? 28 : 52} tone={ICON_VARIANTS[iconVariant].tone} />
+          <Icon icon={icon} size={hasSmallIcon ? 28 : 52} tone={ICON_VARIANTS[iconVariant].tone} />
         </View>
       )}
-      <View className="w-full max-w-80 gap-2">
+      <View className="w-full max-w-[310px] gap-2">
         <Typography role="heading" variant="title" className="text-center">
           {title}
         </Typography>
@@ -63,7 +67,7 @@ export function EmptyView({
           </Typography>
         )}
       </View>
-      {children ? <View className="w-full max-w-80 gap-3">{children}</View> : null}
+      {children ? <View className="w-full max-w-[310px] gap-3">{children}</View> : null}
     </View>
   );
 }

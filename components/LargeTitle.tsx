@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsNarrowWindow } from '../theme/useWindowSize';
 import { Typography } from './Typography';
 
 interface LargeTitleProps {
@@ -9,18 +10,19 @@ interface LargeTitleProps {
 
 /** Header of a tab's root screen. */
 export function LargeTitle({ title, actions }: LargeTitleProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <View className="min-h-16 flex-row items-center px-gutter pb-3 pt-2">
       <Typography
         role="heading"
-        variant="display"
+        variant={isNarrow ? 'figure' : 'display'}
         numberOfLines={1}
         adjustsFontSizeToFit
         className="flex-1"
       >
         {title}
       </Typography>
-      <View className="flex-row gap-1 min-[360px]:gap-2">{actions}</View>
+      <View className="flex-row gap-2">{actions}</View>
     </View>
   );
 }

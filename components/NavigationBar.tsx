@@ -28,9 +28,9 @@ export function NavigationBar({
         <Typography
           role="heading"
           variant="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.3}
-          className="shrink"
+          className="shrink text-center"
         >
           {title}
         </Typography>

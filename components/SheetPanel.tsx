@@ -29,14 +29,19 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
     <Animated.View style={[{ flexShrink: 1 }, dragStyle]}>
       <View
         onAccessibilityEscape={onClose}
-        className="shrink rounded-t-sheet bg-background"
+        className="-mx-px shrink rounded-t-sheet border-x border-t border-border bg-background"
         style={{ paddingBottom: insets.bottom }}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <View className="mb-4 mt-2.5 h-1 w-10 self-center rounded-full bg-border" />
             {title !== undefined && (
-              <Typography role="heading" variant="title" className="px-gutter pb-3">
+              <Typography
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                className="mb-3 px-gutter"
+              >
                 {title}
               </Typography>
             )}

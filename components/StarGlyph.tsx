@@ -12,17 +12,24 @@ interface StarGlyphProps {
   position: number;
   rating: number;
   size: number;
+  /** Outlines an empty star, which gives a control enough contrast. */
+  outlined?: boolean;
 }
 
 /** One star of a rating, which is rounded to the nearest half step. */
-export function StarGlyph({ position, rating, size }: StarGlyphProps): ReactElement {
+export function StarGlyph({
+  position,
+  rating,
+  size,
+  outlined = false,
+}: StarGlyphProps): ReactElement {
   const colors = useColors();
   const roundedRating = Math.round(rating * 2) / 2;
   const isFull = roundedRating >= position;
-  const color = isFull ? colors.rating : colors.textMuted;
+  const fill = isFull ? colors.rating : colors[outlined ? 'surface' : 'border'];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" strokeWidth={1.5} strokeLinejoin="round">
-      <Path d={FULL_STAR_PATH} fill={color} stroke={color} opacity={isFull ? 1 : 0.24} />
+      <Path d={FULL_STAR_PATH} fill={fill} stroke={outlined ? colors.rating : fill} />
       {roundedRating === position - 0.5 && (
         <Path d={HALF_STAR_PATH} fill={colors.rating} stroke={colors.rating} />
       )}

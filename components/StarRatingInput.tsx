@@ -50,7 +50,7 @@ export function StarRatingInput({
           className="min-h-11 shrink items-center justify-center"
           style={{ width: size + 10 }}
         >
-          <StarGlyph position={position} rating={currentRating} size={size} />
+          <StarGlyph position={position} rating={currentRating} size={size} outlined />
           <View className="absolute inset-0 flex-row overflow-hidden rounded-full">
             {[position - RATING_STEP, position].map(rating => (
               <Pressable

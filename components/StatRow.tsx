@@ -1,10 +1,16 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { Typography } from './Typography';
 
-// A third of a 320-point screen holds this many characters in the figure style.
-const MAX_FIGURE_LENGTH = 7;
+// A third of a 320-point screen holds this many letters and digits in each text style.
+const MAX_FIGURE_LENGTH = 4;
+const MAX_HEADING_LENGTH = 8;
+
+function countWideCharacters(value: string): number {
+  return value.replace(/[.,: ]/g, '').length;
+}
 
 export interface Stat {
   label: string;
@@ -21,10 +27,17 @@ export function StatRow({ stats }: StatRowProps): ReactElement {
   return (
     <View className="flex-row items-end gap-1">
       {stats.map(({ label, value, unit, tone }) => (
-        <View key={label} accessible className="flex-1 items-center">
+        <View
+          key={label}
+          accessible
+          className={clsx(
+            'items-center',
+            countWideCharacters(value) > MAX_HEADING_LENGTH ? 'flex-[2]' : 'flex-1',
+          )}
+        >
           <View className="max-w-full flex-row flex-wrap items-baseline justify-center gap-x-0.5">
             <Typography
-              variant={value.length > MAX_FIGURE_LENGTH ? 'heading' : 'figure'}
+              variant={countWideCharacters(value) > MAX_FIGURE_LENGTH ? 'heading' : 'figure'}
               tone={tone}
               className="max-w-full text-center"
             >

@@ -63,7 +63,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className={inputProps.multiline ? 'mt-0.5 max-h-48 min-h-16' : 'min-h-6'}
+        className={inputProps.multiline ? 'mt-0.5 max-h-48 min-h-10' : 'min-h-6'}
         {...inputProps}
       />
     </FieldFrame>

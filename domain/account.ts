@@ -7,7 +7,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 const MIN_HANDLE_LENGTH = 3;
 const MAX_HANDLE_LENGTH = 20;
-const MAX_DISPLAY_NAME_LENGTH = 50;
+export const MAX_DISPLAY_NAME_LENGTH = 50;
 export const ONE_TIME_CODE_LENGTH = 6;
 export const DELETION_KEYWORD = 'DELETE';
 

@@ -5,7 +5,7 @@ import type { Collection } from '../services/api/generated';
 import { toCalendarDate } from './dates';
 import { buildTextSchema } from './fieldSchemas';
 
-const MAX_TITLE_LENGTH = 60;
+export const MAX_TITLE_LENGTH = 60;
 const DEFAULT_DURATION_MONTHS = 3;
 
 export const MAX_COLLECTION_COFFEE_COUNT = 50;

@@ -10,12 +10,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
+import { Scrim } from '../components/Scrim';
 import { SlidingIndicator } from '../components/SlidingIndicator';
 import { tabListProps } from '../components/tabListProps';
 import { Touchable } from '../components/Touchable';
 import { Typography } from '../components/Typography';
 import { shadows } from '../theme/layout';
-import { TabBarScrim } from './TabBarScrim';
 
 const MIN_BOTTOM_MARGIN = 16;
 
@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       className="absolute inset-x-0 bottom-0 px-gutter"
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
     >
-      <TabBarScrim />
+      <Scrim transparentEdge="top" className="-top-5 bottom-0" />
       <View className="rounded-full border border-border bg-surface p-1.5" style={shadows.floating}>
         <View {...tabListProps} className="flex-row">
           <SlidingIndicator selectedIndex={state.index} itemCount={state.routes.length}>

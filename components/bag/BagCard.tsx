@@ -6,6 +6,7 @@ import type { BagSummary } from '../../domain/bagInventory';
 import { formatDate } from '../../domain/dates';
 import { formatRoastAge } from '../../domain/roastAge';
 import { formatCount } from '../../domain/text';
+import { useIsNarrowWindow } from '../../theme/useWindowSize';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
@@ -14,6 +15,7 @@ import { BagThumbnail } from './BagThumbnail';
 import { RemainingAmountBar } from './RemainingAmountBar';
 
 const THUMBNAIL_TO_WINDOW_WIDTH_RATIO = 0.25;
+const NARROW_THUMBNAIL_SIZE = 60;
 
 interface BagCardProps {
   summary: BagSummary;
@@ -25,6 +27,9 @@ interface BagCardProps {
 export function BagCard({ summary, today, onPress, onQuickLog }: BagCardProps): ReactElement {
   const { bag, remaining, brewCount } = summary;
   const { width } = useWindowDimensions();
+  const thumbnailSize = useIsNarrowWindow()
+    ? NARROW_THUMBNAIL_SIZE
+    : width * THUMBNAIL_TO_WINDOW_WIDTH_RATIO;
   const ageText =
     bag.finishedAt === null
       ? formatRoastAge(bag.roastDate, today)
@@ -33,7 +38,7 @@ export function BagCard({ summary, today, onPress, onQuickLog }: BagCardProps): 
   return (
     <Card padding="small" className="mb-3 flex-row items-center gap-3">
       <Touchable onPress={onPress} className="flex-1 flex-row items-center gap-3">
-        <BagThumbnail bag={bag} size={width * THUMBNAIL_TO_WINDOW_WIDTH_RATIO} />
+        <BagThumbnail bag={bag} size={thumbnailSize} />
         <View className="flex-1 gap-1.5">
           <View>
             <Typography variant="heading" numberOfLines={2}>

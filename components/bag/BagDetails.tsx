@@ -36,7 +36,7 @@ export function BagDetails({ bag }: BagDetailsProps): ReactElement | null {
       {details.length > 0 && (
         <View className="flex-row flex-wrap gap-y-3">
           {details.map(({ label, value }) => (
-            <View key={label} accessible className="min-w-[33%] max-w-full pr-2">
+            <View key={label} accessible className="min-w-[50%] max-w-full pr-2">
               <Typography variant="label" tone="textMuted">
                 {label}
               </Typography>

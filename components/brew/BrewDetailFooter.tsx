@@ -1,16 +1,14 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Visibility } from '../../services/api/generated';
+import { useIsNarrowWindow } from '../../theme/useWindowSize';
 import { Button } from '../Button';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { Icon } from '../Icon';
 import { TextButton } from '../TextButton';
 import { Typography } from '../Typography';
 import { VISIBILITY_ICONS } from './VisibilityIcon';
-
-// In a narrower window the icon would push the second button onto its own row.
-const MIN_WIDTH_WITH_ICON = 350;
 
 interface BrewDetailFooterProps {
   visibility: Visibility;
@@ -26,7 +24,7 @@ export function BrewDetailFooter({
   onShare,
 }: BrewDetailFooterProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <View className="mb-1 flex-row items-center justify-center gap-1.5">
@@ -47,7 +45,7 @@ export function BrewDetailFooter({
         <Button label="Brew again" variant="secondary" onPress={onRepeat} className="grow" />
         <Button
           label="Share to feed"
-          icon={width >= MIN_WIDTH_WITH_ICON ? Send : undefined}
+          icon={isNarrow ? undefined : Send}
           onPress={onShare}
           className="grow-[9]"
         />

@@ -4,6 +4,7 @@ import type { CoffeeNames } from '../../domain/bag';
 import { formatBrewSummary } from '../../domain/recipeFormat';
 import type { BrewRecord } from '../../domain/records';
 import type { PublicBrew } from '../../services/api/generated';
+import { useIsNarrowWindow } from '../../theme/useWindowSize';
 import { CoffeeRow } from '../coffee/CoffeeRow';
 import { StarRating } from '../StarRating';
 import { TextButton } from '../TextButton';
@@ -22,6 +23,7 @@ interface BrewRowProps {
 }
 
 export function BrewRow({ brew, onRate, ...rowProps }: BrewRowProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <CoffeeRow
       {...rowProps}
@@ -29,7 +31,7 @@ export function BrewRow({ brew, onRate, ...rowProps }: BrewRowProps): ReactEleme
       className="py-3"
       trailing={
         <View className="items-end gap-1">
-          {brew.rating !== null && <StarRating rating={brew.rating} />}
+          {brew.rating !== null && <StarRating rating={brew.rating} compact={isNarrow} />}
           {brew.rating === null && onRate && (
             <TextButton
               label="Rate"

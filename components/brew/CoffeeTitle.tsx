@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { BagRecord } from '../../domain/records';
 import { joinDetails } from '../../domain/text';
+import { HeroTitle } from '../HeroTitle';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
-
-// A longer name takes more than two lines in the display style.
-const MAX_DISPLAY_NAME_LENGTH = 22;
 
 interface CoffeeTitleProps {
   bag: BagRecord;
@@ -20,15 +18,9 @@ export function CoffeeTitle({ bag, onOpenCoffee }: CoffeeTitleProps): ReactEleme
   const { coffeeId } = bag;
   const names = (
     <View className="max-w-full gap-0.5">
-      <Typography
-        role="heading"
-        numberOfLines={4}
-        variant={bag.beanName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-      >
-        {bag.beanName}
-      </Typography>
+      <HeroTitle title={bag.beanName} />
       <View className="flex-row items-center">
-        <Typography tone="textMuted" numberOfLines={3} className="shrink">
+        <Typography tone="textMuted" numberOfLines={2} className="shrink">
           {joinDetails([bag.roasterName, bag.originCountry])}
         </Typography>
         {coffeeId !== null && <Icon icon={ChevronRight} size={16} tone="textMuted" />}

@@ -6,7 +6,7 @@ import { isBagOpen } from '../../domain/bag';
 import { formatRemainingWeight } from '../../domain/bagInventory';
 import { formatQuickLogTemplate, type QuickLogPage } from '../../domain/quickLog';
 import { formatRoastAge } from '../../domain/roastAge';
-import { joinDetails } from '../../domain/text';
+import { attachUnits, joinDetails } from '../../domain/text';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { BagArtwork } from '../coffee/BagArtwork';
@@ -43,7 +43,7 @@ export function QuickLogCard({
             {bag.beanName}
           </Typography>
           <Typography variant="caption" tone="onInverseMuted">
-            {formatQuickLogTemplate(page.template)}
+            {attachUnits(formatQuickLogTemplate(page.template))}
           </Typography>
           <Typography variant="caption" tone="onInverseMuted" numberOfLines={2}>
             {bagStatus || bag.roasterName}

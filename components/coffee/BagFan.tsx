@@ -1,15 +1,15 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import type { CoffeeNames } from '../../domain/bag';
 import { bagPalettes, getBagDesign, type BagDesign } from '../../theme/bagDesign';
+import { useIsShortWindow } from '../../theme/useWindowSize';
 import { BagShape } from './BagShape';
 
 const FAN_WIDTH = 190;
 const FAN_HEIGHT = 132;
 const BACKDROP_TO_HEIGHT_RATIO = 1.64;
-const MIN_TALL_WINDOW_HEIGHT = 740;
 
 const DEFAULT_DESIGNS: BagDesign[] = [
   { palette: bagPalettes[0], motif: 'sunrise', initials: 'RR' },
@@ -30,8 +30,8 @@ export function BagFan({
   height: fixedHeight,
   hasBackdrop = false,
 }: BagFanProps): ReactElement {
-  const windowHeight = useWindowDimensions().height;
-  const height = fixedHeight ?? (windowHeight < MIN_TALL_WINDOW_HEIGHT ? 88 : 140);
+  const isShort = useIsShortWindow();
+  const height = fixedHeight ?? (isShort ? 88 : 140);
   const [center, left, right] = coffees?.slice(0, 3).map(getBagDesign) ?? DEFAULT_DESIGNS;
   const backdropSize = hasBackdrop ? height * BACKDROP_TO_HEIGHT_RATIO : undefined;
   return (

@@ -2,9 +2,13 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
 import type { CoffeeNames } from '../../domain/bag';
+import { attachUnits } from '../../domain/text';
+import { useIsNarrowWindow } from '../../theme/useWindowSize';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 import { CoffeeTile } from './CoffeeTile';
+
+const NARROW_TILE_SIZE = 44;
 
 interface CoffeeRowProps {
   coffee: CoffeeNames;
@@ -33,20 +37,21 @@ export function CoffeeRow({
   className,
   'aria-label': ariaLabel,
 }: CoffeeRowProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   const summary = (
     <View className="flex-row items-center gap-3">
       {leading}
-      <CoffeeTile coffee={coffee} size={tileSize} />
+      <CoffeeTile coffee={coffee} size={isNarrow ? NARROW_TILE_SIZE : tileSize} />
       <View className="flex-1">
         <Typography variant="heading" numberOfLines={2}>
           {coffee.beanName}
         </Typography>
         <Typography variant="caption" tone="textMuted" numberOfLines={2}>
-          {subtitle}
+          {attachUnits(subtitle)}
         </Typography>
         {detail !== undefined && (
           <Typography variant="caption" tone="textMuted" numberOfLines={2}>
-            {detail}
+            {attachUnits(detail)}
           </Typography>
         )}
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { UserSummary } from '../../services/api/generated';
+import { useIsNarrowWindow } from '../../theme/useWindowSize';
 import { Avatar } from '../Avatar';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
@@ -20,6 +21,7 @@ export function AuthorRow({
   onOpenAuthor,
 }: AuthorRowProps): ReactElement {
   const relativeTime = useRelativeTime(createdAt);
+  const hasHandle = !useIsNarrowWindow();
 
   return (
     <View className="flex-row items-center gap-2">
@@ -35,11 +37,13 @@ export function AuthorRow({
             {author.displayName}
           </Typography>
           <View className="flex-row">
-            <Typography variant="caption" tone="textMuted" numberOfLines={1} className="shrink">
-              @{author.handle}
-            </Typography>
+            {hasHandle && (
+              <Typography variant="caption" tone="textMuted" numberOfLines={1} className="shrink">
+                @{author.handle}
+              </Typography>
+            )}
             <Typography variant="caption" tone="textMuted" className="shrink-0">
-              {` · ${relativeTime}`}
+              {hasHandle ? ` · ${relativeTime}` : relativeTime}
             </Typography>
           </View>
         </View>

@@ -19,7 +19,7 @@ interface NewPostsPillProps {
 /** Floats over the top edge of its parent. */
 export function NewPostsPill({ postCount, isLoading, onPress }: NewPostsPillProps): ReactElement {
   return (
-    <View className="absolute top-1 self-center" aria-live="polite">
+    <View className="absolute -top-7 self-center" aria-live="polite">
       <Animated.View entering={FadeInUp.duration(durationsMs.medium)}>
         <Touchable className="justify-center" aria-busy={isLoading} onPress={onPress}>
           <View

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { countCodePoints } from '../../domain/text';
 import type { Post } from '../../services/api/generated';
+import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 
 /** Longer discussions are hard to read in the heading typeface. */
@@ -27,10 +27,10 @@ export function PostText({ post, onOpen }: PostTextProps): ReactElement {
     );
   }
   return (
-    <Pressable role="link" hitSlop={11} className="active:opacity-70" onPress={onOpen}>
+    <Touchable role="link" className="-mb-3.5 -mt-2 pb-3.5 pt-2" onPress={onOpen}>
       <Typography variant={variant} numberOfLines={COLLAPSED_LINE_COUNT}>
         {post.text}
       </Typography>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,21 +1,21 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { BagFan } from '../../components/coffee/BagFan';
 import { HeroHeader } from '../../components/HeroHeader';
 import { Typography } from '../../components/Typography';
-
-const FAN_TO_WINDOW_HEIGHT_RATIO = 0.2;
+import { useIsShortWindow } from '../../theme/useWindowSize';
 
 interface BrandHeaderProps {
   color: string;
 }
 
 export function BrandHeader({ color }: BrandHeaderProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   return (
     <HeroHeader color={color}>
-      <View className="items-center px-gutter pb-6 pt-7">
-        <BagFan height={height * FAN_TO_WINDOW_HEIGHT_RATIO} />
+      <View className={clsx('items-center px-gutter', isShort ? 'pb-4 pt-2' : 'pb-6 pt-7')}>
+        <BagFan height={isShort ? 88 : 168} />
         <Typography role="heading" variant="display">
           Peaberry
         </Typography>

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { AuthorRow } from '../../components/post/AuthorRow';
 import { PostContent } from '../../components/post/PostContent';
 import { countReports } from '../../domain/post';
-import { formatCount, joinDetails } from '../../domain/text';
+import { attachUnits, formatCount, joinDetails } from '../../domain/text';
 import { useModerationActions } from '../../hooks/useReportQueue';
 import type { Post, ReportCount } from '../../services/api/generated';
 import { DecisionButton } from './DecisionButton';
@@ -34,7 +34,12 @@ export function ReportedPostCard({ post, reports }: ReportedPostCardProps): Reac
         <AuthorRow
           author={post.author}
           createdAt={post.createdAt}
-          badge={<Badge label={statusLabel} variant={hasOpenReports ? 'warning' : 'neutral'} />}
+          badge={
+            <Badge
+              label={attachUnits(statusLabel)}
+              variant={hasOpenReports ? 'warning' : 'neutral'}
+            />
+          }
           onOpenAuthor={userId => navigation.navigate('UserProfile', { userId })}
         />
         <PostContent

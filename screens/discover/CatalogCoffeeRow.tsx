@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Star from 'lucide-react-native/icons/star';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CoffeeRow } from '../../components/coffee/CoffeeRow';
 import { Icon } from '../../components/Icon';
+import { StarRating } from '../../components/StarRating';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { formatAverageRating } from '../../domain/coffeeFormat';
 import { joinDetails } from '../../domain/text';
 import type { Coffee } from '../../services/api/generated';
 
@@ -33,14 +33,9 @@ export function CatalogCoffeeRow({
     </Typography>
   );
   const figures = (
-    <View className="items-end">
-      {averageRating !== null && (
-        <View className="flex-row items-center gap-1">
-          <Icon icon={Star} size={12} tone="rating" filled label="Average rating" />
-          <Typography variant="captionStrong">{formatAverageRating(averageRating)}</Typography>
-        </View>
-      )}
-      <Typography variant="caption" tone="textMuted">
+    <View className="max-w-[22%] items-end">
+      {averageRating !== null && <StarRating rating={averageRating} compact />}
+      <Typography variant="caption" tone="textMuted" className="text-right">
         {popularity}
       </Typography>
     </View>
@@ -52,7 +47,13 @@ export function CatalogCoffeeRow({
         subtitle={subtitle}
         tileSize={52}
         leading={rankLabel}
-        trailing={figures}
+        trailing={
+          popularity === undefined ? (
+            <Icon icon={ChevronRight} size={18} tone="textMuted" />
+          ) : (
+            figures
+          )
+        }
         className="py-3"
       />
     </Touchable>

@@ -1,8 +1,11 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CoffeeHero } from '../../components/coffee/CoffeeHero';
+import { EmptyView } from '../../components/EmptyView';
+import { HeroTitle } from '../../components/HeroTitle';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -48,16 +51,18 @@ export function CoffeeScreen({ navigation, route }: ScreenProps<'Coffee'>): Reac
       <Touchable
         role="link"
         onPress={() => navigation.navigate('Roaster', { roasterId: coffee.roasterId })}
-        className="-my-2.5 justify-center"
+        className="-my-2.5 max-w-full justify-center py-2.5"
       >
-        <Typography variant="bodyStrong" tone="accent" className="py-2.5">
+        <Typography variant="bodyStrong" tone="accent" numberOfLines={2}>
           {coffee.roasterName}
         </Typography>
       </Touchable>
-      <Typography role="heading" variant="display">
-        {coffee.beanName}
-      </Typography>
-      {origin !== '' && <Typography tone="textMuted">{origin}</Typography>}
+      <HeroTitle title={coffee.beanName} />
+      {origin !== '' && (
+        <Typography tone="textMuted" numberOfLines={2}>
+          {origin}
+        </Typography>
+      )}
       <View className="mt-1 flex-row flex-wrap gap-1.5">
         {coffee.process && <Badge variant="surface" label={PROCESS_LABELS[coffee.process]} />}
         {coffee.roastLevel && (
@@ -90,7 +95,12 @@ export function CoffeeScreen({ navigation, route }: ScreenProps<'Coffee'>): Reac
         className="mt-1"
       />
       {postIds.length === 0 && (
-        <Typography tone="textMuted">No posts yet. Share a brew or ask a question.</Typography>
+        <EmptyView
+          compact
+          icon={MessageCircle}
+          title="No posts yet"
+          message="Share a brew or ask a question."
+        />
       )}
       {postIds.map(postId => (
         <PostListItem key={postId} postId={postId} hasAttachment={false} />

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { BagFan } from '../../components/coffee/BagFan';
-import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { DividedList } from '../../components/DividedList';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Typography } from '../../components/Typography';
 import { formatCollectionDates } from '../../domain/coffeeFormat';
 import { formatCount } from '../../domain/text';
 import { useCollection } from '../../hooks/useDiscovery';
 import type { ScreenProps } from '../../navigation/types';
-import { getIdentityColor } from '../../theme/bagDesign';
 import { QueryFallbackScreen } from '../QueryFallbackScreen';
 import { StaleDataNotice } from '../StaleDataNotice';
+import { CatalogBanner } from './CatalogBanner';
 import { CatalogCoffeeRow } from './CatalogCoffeeRow';
+import { CatalogSkeleton } from './CatalogSkeleton';
 
 const TITLE = 'Collection';
 
@@ -23,22 +20,15 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
   const query = useCollection(route.params.collectionId);
   const collection = query.data;
   if (collection === undefined) {
-    return <QueryFallbackScreen title={TITLE} query={query} skeleton={<CoffeeListSkeleton />} />;
+    return <QueryFallbackScreen title={TITLE} query={query} skeleton={<CatalogSkeleton />} />;
   }
   return (
     <Screen header={<NavigationBar title={TITLE} onBack={navigation.goBack} />}>
-      <View
-        className="items-center gap-1 rounded-hero p-5"
-        style={{ backgroundColor: getIdentityColor(collection.title) }}
-      >
-        <BagFan coffees={collection.coffees} height={130} />
-        <Typography role="heading" variant="display" tone="onInverse" className="mt-1 text-center">
-          {collection.title}
-        </Typography>
-        <Typography variant="caption" tone="onInverse">
-          {formatCollectionDates(collection)}
-        </Typography>
-      </View>
+      <CatalogBanner
+        title={collection.title}
+        caption={formatCollectionDates(collection)}
+        coffees={collection.coffees}
+      />
       <StaleDataNotice />
       <SectionTitle
         title={formatCount(collection.coffees.length, 'coffee')}

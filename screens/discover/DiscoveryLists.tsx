@@ -7,6 +7,7 @@ import { BagFan } from '../../components/coffee/BagFan';
 import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { SectionTitle } from '../../components/SectionTitle';
+import { Skeleton } from '../../components/Skeleton';
 import type { RemoteData } from '../../hooks/remoteData';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import type { Discovery } from '../../services/api/generated';
@@ -14,6 +15,19 @@ import { QueryErrorView } from '../QueryErrorView';
 import { StaleDataNotice } from '../StaleDataNotice';
 import { CollectionCard } from './CollectionCard';
 import { TrendingSection } from './TrendingSection';
+
+const skeleton = (
+  <CoffeeListSkeleton
+    rowCount={3}
+    header={<Skeleton className="mt-2 h-6 w-44 rounded-badge" />}
+    footer={
+      <>
+        <Skeleton className="my-3.5 h-6 w-56 rounded-badge" />
+        <Skeleton className="h-36 w-5/6 rounded-hero" />
+      </>
+    }
+  />
+);
 
 interface DiscoveryListsProps {
   lists: RemoteData<Discovery>;
@@ -25,7 +39,7 @@ export function DiscoveryLists({ lists }: DiscoveryListsProps): ReactElement {
   useRefocusEffect(retry);
 
   if (data === undefined) {
-    return error ? <QueryErrorView error={error} onRetry={retry} /> : <CoffeeListSkeleton />;
+    return error ? <QueryErrorView error={error} onRetry={retry} /> : skeleton;
   }
   if (data.trending.length === 0 && data.collections.length === 0) {
     return (

@@ -17,7 +17,9 @@ export function RatingSummary({ coffee }: RatingSummaryProps): ReactElement {
   const { averageRating, ratingHistogram, publicBrewCount } = coffee;
   const brewCountLabel = (
     <Typography variant="caption" tone="textMuted">
-      {formatCount(publicBrewCount, 'public brew')}
+      {publicBrewCount > 0
+        ? formatCount(publicBrewCount, 'public brew')
+        : 'Yours could be the first.'}
     </Typography>
   );
   if (averageRating === null) {

@@ -2,14 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import Bean from 'lucide-react-native/icons/bean';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { Divider } from '../../components/Divider';
 import { EmptyView } from '../../components/EmptyView';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
 import { TextButton } from '../../components/TextButton';
-import { Typography } from '../../components/Typography';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { formatOrigin } from '../../domain/coffeeFormat';
 import { formatCount } from '../../domain/text';
@@ -17,30 +15,33 @@ import { useRoasterDetail } from '../../hooks/useDiscovery';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryFallbackScreen } from '../QueryFallbackScreen';
 import { StaleDataNotice } from '../StaleDataNotice';
+import { CatalogBanner } from './CatalogBanner';
 import { CatalogCoffeeRow } from './CatalogCoffeeRow';
+import { CatalogSkeleton } from './CatalogSkeleton';
 
 export function RoasterScreen({ navigation, route }: ScreenProps<'Roaster'>): ReactElement {
   const query = useRoasterDetail(route.params.roasterId);
   const contentStyle = useListContentStyle();
   const roaster = query.data;
   if (roaster === undefined) {
-    return <QueryFallbackScreen title="Roaster" query={query} skeleton={<CoffeeListSkeleton />} />;
+    return <QueryFallbackScreen title="Roaster" query={query} skeleton={<CatalogSkeleton />} />;
   }
 
+  const brewCount = roaster.coffees.reduce((sum, coffee) => sum + coffee.publicBrewCount, 0);
   const listHeader = (
-    <View className="gap-3 pb-2">
-      <View className="flex-row items-center gap-4">
-        <Avatar name={roaster.name} size={76} />
-        <View className="flex-1">
-          <Typography role="heading" variant="title">
-            {roaster.name}
-          </Typography>
-          <Typography tone="textMuted">
-            {formatCount(roaster.coffees.length, 'coffee')} logged by others
-          </Typography>
-        </View>
-      </View>
+    <View className="gap-3">
+      <CatalogBanner
+        title={roaster.name}
+        caption={brewCount > 0 ? formatCount(brewCount, 'public brew') : undefined}
+        coffees={roaster.coffees}
+      />
       <StaleDataNotice />
+      {roaster.coffees.length > 0 && (
+        <SectionTitle
+          title={`${formatCount(roaster.coffees.length, 'coffee')} logged by others`}
+          className="mb-1 mt-2"
+        />
+      )}
     </View>
   );
   const emptyView = (

@@ -14,13 +14,19 @@ const TITLE = 'Trending beans';
 export function TrendingScreen({ navigation }: ScreenProps<'Trending'>): ReactElement {
   const query = useDiscoveryLists();
   if (query.data === undefined) {
-    return <QueryFallbackScreen title={TITLE} query={query} skeleton={<CoffeeListSkeleton />} />;
+    return (
+      <QueryFallbackScreen
+        title={TITLE}
+        query={query}
+        skeleton={<CoffeeListSkeleton rowCount={8} />}
+      />
+    );
   }
   return (
     <Screen header={<NavigationBar title={TITLE} onBack={navigation.goBack} />}>
       <StaleDataNotice />
-      <Typography variant="caption" tone="textMuted">
-        Ranked by how many people shared a brew in the last 14 days.
+      <Typography variant="caption" tone="textMuted" className="-mb-2 text-center">
+        Shared by the most people in the last 14 days
       </Typography>
       <TrendingList coffees={query.data.trending} />
     </Screen>

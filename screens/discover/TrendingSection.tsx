@@ -21,7 +21,7 @@ export function TrendingSection({ coffees }: TrendingSectionProps): ReactElement
     onPress: (): void => navigation.navigate('Trending'),
   };
   return (
-    <View>
+    <View className="mt-1">
       <SectionTitle
         title="Trending beans"
         variant="title"

@@ -41,7 +41,7 @@ export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): React
         <CharacterCounter text={text} maxLength={MAX_COMMENT_LENGTH} />
       )}
       <View className="flex-row items-end gap-2">
-        <View className="flex-1 rounded-hero border border-border bg-surface py-1.5">
+        <View className="flex-1 rounded-hero border border-border bg-surface">
           <BareTextInput
             ref={inputRef}
             aria-label="Comment"
@@ -50,7 +50,7 @@ export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): React
             onChangeText={handleChangeText}
             readOnly={isRunning}
             multiline
-            className="max-h-32 px-4 py-1.5"
+            className="max-h-36 min-h-11 px-4 py-3"
           />
         </View>
         <IconButton

@@ -1,16 +1,17 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
+import { BagFan } from '../../components/coffee/BagFan';
 import { EmptyView } from '../../components/EmptyView';
 import { PagedListFooter } from '../../components/PagedListFooter';
 import { Typography } from '../../components/Typography';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import type { Feed } from '../../hooks/useFeed';
+import { useIsShortWindow } from '../../theme/useWindowSize';
 import { PostListItem } from './PostListItem';
 
 function renderPost({ item: postId }: ListRenderItemInfo<string>): ReactElement {
@@ -37,6 +38,7 @@ export function FeedList({
   const listRef = useRef<FlashListRef<string>>(null);
   const contentStyle = useListContentStyle();
   const refreshControl = useRefreshControl(isRefreshing, onRefresh);
+  const isShort = useIsShortWindow();
   useScrollToTop(listRef);
 
   return (
@@ -51,10 +53,9 @@ export function FeedList({
       onEndReached={feed.loadNextPage}
       onEndReachedThreshold={2}
       ListEmptyComponent={
-        <View className="pt-20">
+        <View className={isShort ? 'pt-2' : 'pt-14'}>
           <EmptyView
-            icon={MessagesSquare}
-            iconVariant="accent"
+            illustration={<BagFan hasBackdrop />}
             title="Be the first to post"
             message="Share a cup you loved, a bag that just arrived or a question."
           >

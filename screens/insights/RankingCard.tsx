@@ -26,7 +26,7 @@ export function RankingCard({ title, entries }: RankingCardProps): ReactElement 
           aria-label={`${name}, ${formatAverageRating(averageRating)} out of 5`}
           className="flex-row items-center gap-3"
         >
-          <Typography variant="captionStrong" numberOfLines={1} className="w-[36%]">
+          <Typography variant="captionStrong" numberOfLines={2} className="w-[36%]">
             {name}
           </Typography>
           <View className="flex-1">

@@ -37,6 +37,7 @@ export function BrewForm({ header, source, addedBagId }: BrewFormProps): ReactEl
   const bags = useRecentBags();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const savedBrew = source.kind === 'edit' ? source.brew : undefined;
+  const brewedAt = values.brewedAt ?? savedBrew?.brewedAt ?? new Date().toISOString();
   // The switch can be out of view, with a value from a draft or from the default visibility.
   const isPublic = (values.visibility ?? form.initialVisibility) === 'public';
 
@@ -78,7 +79,11 @@ export function BrewForm({ header, source, addedBagId }: BrewFormProps): ReactEl
           action={{ label: 'Resume', onPress: form.restoreDraft }}
         />
       )}
-      <CoffeeField coffee={form.coffee} onPress={() => setIsPickerVisible(true)} />
+      <CoffeeField
+        coffee={form.coffee}
+        brewedAt={brewedAt}
+        onPress={() => setIsPickerVisible(true)}
+      />
       <MethodField value={values.method} onChange={form.selectMethod} />
       <RecipeFields control={control} bestBrew={bestBrew} onEdit={form.markFieldEdited} />
       <RatingField control={control} />
@@ -89,7 +94,7 @@ export function BrewForm({ header, source, addedBagId }: BrewFormProps): ReactEl
         initialVisibility={form.initialVisibility}
         savedVisibility={savedBrew?.visibility}
       />
-      <BrewedAtField control={control} savedBrewedAt={savedBrew?.brewedAt} />
+      <BrewedAtField control={control} brewedAt={brewedAt} />
       <CoffeePickerSheet
         visible={isPickerVisible}
         bags={bags}

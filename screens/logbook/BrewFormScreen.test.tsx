@@ -47,7 +47,7 @@ async function chooseTarrazu({ user }: RenderedApp) {
 
 /** Returns the latest brew after saving. */
 async function saveBrew({ user, store }: RenderedApp) {
-  await user.press(getButton('Save brew'));
+  await user.press(getButton(/^Save brew/));
   return selectBrews(store.getState())[0];
 }
 
@@ -170,6 +170,16 @@ describe('fields', () => {
     await waitFor(() => expect(screen.getByLabelText('Time')).toHaveDisplayValue('28 s'));
   });
 
+  test('saving while the timer runs records its time', async () => {
+    const app = await renderForm();
+    await app.user.press(getButton('Brew timer'));
+    await app.user.press(getButton('Start'));
+    const restartedApp = await restartInForm(app);
+    jest.setSystemTime(Date.now() + 28_000);
+
+    expect(await saveBrew(restartedApp)).toMatchObject({ timeSec: 28 });
+  });
+
   test('suggested and typed flavours are saved once each', async () => {
     const app = await renderForm();
     await app.user.press(screen.getByRole('checkbox', { name: 'Berry' }));
@@ -188,6 +198,19 @@ describe('fields', () => {
     await app.user.press(screen.getByLabelText('Dismiss', { includeHiddenElements: true }));
 
     expect(await saveBrew(app)).toMatchObject({ tags: ['Fig'] });
+  });
+
+  test('the coffee card shows the chosen date', async () => {
+    const app = await renderForm();
+    await app.user.press(getButton(/Brewed on/));
+
+    await fireEventAsync(
+      screen.getByTestId('date-time-picker'),
+      'confirm',
+      new Date(2026, 2, 10, 6, 45),
+    );
+
+    expect(getButton(/^Change coffee/)).toHaveTextContent(/Yesterday, 6:45/);
   });
 
   test('a chosen date is saved', async () => {
@@ -224,6 +247,12 @@ describe('visibility', () => {
     const app = await renderForm(undefined, { user: { defaultVisibility: 'public' } });
 
     expect(await saveBrew(app)).toMatchObject({ visibility: 'public' });
+  });
+
+  test('the save button says that the brew will be public', async () => {
+    await renderForm(undefined, { user: { defaultVisibility: 'public' } });
+
+    expect(getButton('Save brew publicly')).toBeOnTheScreen();
   });
 
   test('the switch says what becomes public', async () => {

@@ -65,17 +65,13 @@ export function MyBagsScreen({ navigation }: ScreenProps<'MyBags'>): ReactElemen
     ),
   };
 
-  return (
-    <Screen
-      scrollable={false}
-      header={
-        <NavigationBar
-          title="My bags"
-          onBack={navigation.goBack}
-          actions={<IconButton icon={ScanLine} label="Scan a bag" onPress={scanBag} />}
-        />
-      }
-    >
+  const header = (
+    <>
+      <NavigationBar
+        title="My bags"
+        onBack={navigation.goBack}
+        actions={<IconButton icon={ScanLine} label="Scan a bag" onPress={scanBag} />}
+      />
       <View className="px-gutter pb-3">
         <SegmentedControl
           value={segment}
@@ -86,13 +82,20 @@ export function MyBagsScreen({ navigation }: ScreenProps<'MyBags'>): ReactElemen
           ]}
         />
       </View>
+    </>
+  );
+
+  if (summariesBySegment[segment].length === 0) {
+    return <Screen header={header}>{emptyViewsBySegment[segment]}</Screen>;
+  }
+  return (
+    <Screen scrollable={false} header={header}>
       <FlashList
         key={segment}
         data={summariesBySegment[segment]}
         keyExtractor={({ bag }) => bag.id}
         contentContainerStyle={contentContainerStyle}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={emptyViewsBySegment[segment]}
         renderItem={({ item: summary }) => (
           <BagCard
             summary={summary}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { RestoreProgress } from '../../components/brew/RestoreProgress';
 import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { ErrorView } from '../../components/ErrorView';
@@ -10,6 +11,17 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+
+const headerSkeleton = (
+  <>
+    <Skeleton className="h-44 rounded-hero" />
+    <View className="mb-3 mt-6 flex-row gap-2">
+      <Skeleton className="h-9 w-12 rounded-full" />
+      <Skeleton className="h-9 w-24 rounded-full" />
+      <Skeleton className="h-9 w-24 rounded-full" />
+    </View>
+  </>
+);
 
 /** The Logbook tab until the first sync shows whether the account has any brews. */
 export function RestoringLogbook(): ReactElement {
@@ -38,9 +50,8 @@ export function RestoringLogbook(): ReactElement {
   }
   return (
     <Screen header={header}>
-      <Skeleton className="h-44 rounded-hero" />
       {restoreProgress > 0 && <RestoreProgress progress={restoreProgress} />}
-      <CoffeeListSkeleton />
+      <CoffeeListSkeleton rowCount={4} header={headerSkeleton} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { BagArtwork } from '../../components/coffee/BagArtwork';
 import { useCoffeeTint } from '../../components/coffee/useCoffeeTint';
 import { StarRating } from '../../components/StarRating';
@@ -8,6 +8,8 @@ import { Typography } from '../../components/Typography';
 import { METHOD_LABELS } from '../../domain/brew';
 import type { PublicBrew } from '../../services/api/generated';
 
+const BAG_HEIGHT_TO_WINDOW_WIDTH_RATIO = 0.22;
+
 interface PublicBrewTileProps {
   brew: PublicBrew;
   onPress: () => void;
@@ -15,13 +17,14 @@ interface PublicBrewTileProps {
 
 export function PublicBrewTile({ brew, onPress }: PublicBrewTileProps): ReactElement {
   const backgroundColor = useCoffeeTint(brew.coffee);
+  const { width } = useWindowDimensions();
   return (
     <Touchable onPress={onPress} className="w-1/3 px-[5px]">
       <View
         className="mb-1.5 aspect-square items-center justify-center rounded-card"
         style={{ backgroundColor }}
       >
-        <BagArtwork coffee={brew.coffee} height={84} />
+        <BagArtwork coffee={brew.coffee} height={width * BAG_HEIGHT_TO_WINDOW_WIDTH_RATIO} />
       </View>
       <Typography variant="captionStrong" numberOfLines={1}>
         {brew.coffee.beanName}

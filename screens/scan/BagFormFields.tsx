@@ -6,13 +6,14 @@ import type { BagFormControl } from '../../hooks/useBagForm';
 import type { ScanResult } from '../../services/api/generated';
 import { getScanFieldProps } from './getScanFieldProps';
 import { NameField } from './NameField';
-import { ProcessField } from './ProcessField';
+import { OptionField } from './OptionField';
 import { RoastDateField } from './RoastDateField';
 import { RoastLevelField } from './RoastLevelField';
 
 const ORIGIN_FIELD_PROPS = {
   autoCapitalize: 'words',
   autoCorrect: false,
+  placeholder: 'Optional',
   returnKeyType: 'done',
   className: 'flex-1',
 } as const;
@@ -30,6 +31,7 @@ export function BagFormFields({
   belowNames,
 }: BagFormFieldsProps): ReactElement {
   const isScanned = scanResults.length > 0;
+  const isRoastLevelScanned = scanResults.some(result => result.roastLevel !== null);
   const [country, region, weight] = useWatch({
     control,
     name: ['originCountry', 'originRegion', 'weightG'],
@@ -56,18 +58,24 @@ export function BagFormFields({
         />
       </View>
       <View className="flex-row gap-2">
-        <ProcessField control={control} isScanned={isScanned} />
-        <RoastDateField control={control} isScanned={isScanned} />
+        <OptionField control={control} name="process" isScanned={isScanned} />
+        {isRoastLevelScanned && <OptionField control={control} name="roastLevel" isScanned />}
       </View>
-      <RoastLevelField control={control} isScanned={isScanned} />
-      <FormTextField
-        control={control}
-        name="weightG"
-        label="Bag size in grams"
-        inputMode="decimal"
-        returnKeyType="done"
-        {...getScanFieldProps(weight, isScanned)}
-      />
+      {!isRoastLevelScanned && <RoastLevelField control={control} isScanned={isScanned} />}
+      <View className="flex-row flex-wrap gap-2">
+        <RoastDateField control={control} isScanned={isScanned} />
+        <FormTextField
+          control={control}
+          name="weightG"
+          label="Bag size (g)"
+          aria-label="Bag size in grams"
+          placeholder="Optional"
+          inputMode="decimal"
+          returnKeyType="done"
+          className="grow basis-[150px]"
+          {...getScanFieldProps(weight, isScanned)}
+        />
+      </View>
     </View>
   );
 }

@@ -13,7 +13,6 @@ import { Typography } from '../../components/Typography';
 import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
 import type { CameraHandle } from '../../platform/camera';
 import { usePlatform } from '../../platform/PlatformProvider';
-import { CameraScrim } from './CameraScrim';
 import { CaptionedButton } from './CaptionedButton';
 import { ScanLayout } from './ScanLayout';
 
@@ -59,17 +58,14 @@ export function CaptureView({
   }
 
   const preview = (
-    <>
-      <camera.View
-        ref={cameraRef}
-        isActive={isFocused}
-        isTorchOn={isTorchOn}
-        onBarcodeRead={onBarcodeRead}
-        onError={onCameraError}
-        style={StyleSheet.absoluteFill}
-      />
-      <CameraScrim />
-    </>
+    <camera.View
+      ref={cameraRef}
+      isActive={isFocused}
+      isTorchOn={isTorchOn}
+      onBarcodeRead={onBarcodeRead}
+      onError={onCameraError}
+      style={StyleSheet.absoluteFill}
+    />
   );
   const torchButton = (
     <IconButton

@@ -9,6 +9,7 @@ import type { CoffeeMatch } from '../../domain/coffeeReview';
 import { formatCount, joinDetails } from '../../domain/text';
 import type { BagFormControl } from '../../hooks/useBagForm';
 import { useCoffeeMatches } from '../../hooks/useCoffeeMatches';
+import { useIsNarrowWindow } from '../../theme/useWindowSize';
 
 function formatMatchSource({ publicBrewCount }: CoffeeMatch): string | null {
   if (publicBrewCount === null) {
@@ -30,6 +31,7 @@ export function CoffeeMatches({
 }: CoffeeMatchesProps): ReactElement | null {
   const [roasterName, beanName] = useWatch({ control, name: ['roasterName', 'beanName'] });
   const matches = useCoffeeMatches({ roasterName, beanName, barcode });
+  const isNarrow = useIsNarrowWindow();
   if (matches.length === 0) {
     return null;
   }
@@ -44,7 +46,7 @@ export function CoffeeMatches({
           tileSize={44}
           trailing={
             <Chip
-              label="Use this"
+              label={isNarrow ? 'Use' : 'Use this'}
               aria-label={`Use this: ${match.beanName} by ${match.roasterName}`}
               onPress={() => onSelect(match)}
             />

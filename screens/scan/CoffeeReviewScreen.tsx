@@ -17,6 +17,7 @@ import { BagFormFields } from './BagFormFields';
 import { CoffeeMatches } from './CoffeeMatches';
 import { CoffeeReviewFooter, type ReviewDestination } from './CoffeeReviewFooter';
 import { DiscardScanSheet } from './DiscardScanSheet';
+import { ScanPhoto } from './ScanPhoto';
 import { ScanProblemNotice } from './ScanProblemNotice';
 import { ScanSummary } from './ScanSummary';
 
@@ -63,6 +64,7 @@ export function CoffeeReviewScreen({
     submitForm(openForm ?? 'BrewForm');
   }
 
+  const retakePhoto = (): void => navigation.navigate('Scan');
   // Matches that appear while the user types the names must not move those fields.
   const areNamesScanned = Boolean(front?.result?.roaster && front.result.beanName);
   const matches = sourceBag === undefined && (
@@ -83,12 +85,13 @@ export function CoffeeReviewScreen({
       }
     >
       {isDraftRestored && front === null && <DraftNotice onDiscard={discardDraft} />}
-      {front && (
+      {front && !areNamesScanned && <ScanPhoto photoUri={front.photoUri} onRetake={retakePhoto} />}
+      {front && areNamesScanned && (
         <ScanSummary
           control={form.control}
           photoUri={front.photoUri}
           scanResults={scanResults}
-          onRetake={() => navigation.navigate('Scan')}
+          onRetake={retakePhoto}
         />
       )}
       {front && <ScanProblemNotice side="front" scan={front} />}

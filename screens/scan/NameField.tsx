@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -9,11 +10,12 @@ import { FormTextField } from '../../components/FormTextField';
 import { listAlternatives } from '../../domain/coffeeReview';
 import type { BagFormControl } from '../../hooks/useBagForm';
 import type { ScanResult } from '../../services/api/generated';
+import { AlternativeList } from './AlternativeList';
 import { getScanFieldProps } from './getScanFieldProps';
 
 const NAME_FIELDS = {
-  roasterName: { label: 'Roaster', scanField: 'roaster' },
-  beanName: { label: 'Bean name', scanField: 'beanName' },
+  roasterName: { label: 'Roaster', scanField: 'roaster', placeholder: 'Who roasted it?' },
+  beanName: { label: 'Bean name', scanField: 'beanName', placeholder: 'What is it called?' },
 } as const;
 
 interface NameFieldProps {
@@ -24,19 +26,16 @@ interface NameFieldProps {
 
 /** A text field with one-tap alternatives that were read from the bag. */
 export function NameField({ control, name, scanResults }: NameFieldProps): ReactElement {
-  const { label, scanField } = NAME_FIELDS[name];
+  const { label, scanField, placeholder } = NAME_FIELDS[name];
   const { field, fieldState } = useController({ control, name });
   const [isTyping, setIsTyping] = useState(false);
-  const chips = listAlternatives(scanResults, scanField, field.value).map(alternative => (
-    <Chip
-      key={alternative}
-      label={alternative}
-      aria-label={`Use ${alternative} as ${label.toLowerCase()}`}
-      onPress={() => field.onChange(alternative)}
-    />
-  ));
+  const alternatives = listAlternatives(scanResults, scanField, field.value).map(alternative => ({
+    label: alternative,
+    'aria-label': `Use ${alternative} as ${label.toLowerCase()}`,
+    onPress: (): void => field.onChange(alternative),
+  }));
 
-  if (field.value === '' && chips.length > 0 && !isTyping) {
+  if (field.value === '' && alternatives.length > 0 && !isTyping) {
     return (
       <FieldFrame
         label={label}
@@ -44,9 +43,11 @@ export function NameField({ control, name, scanResults }: NameFieldProps): React
         error={fieldState.error?.message}
         highlighted
       >
-        <View className="pt-1">
+        <View className="py-1.5">
           <ChipGroup>
-            {chips}
+            {alternatives.map(alternative => (
+              <Chip key={alternative.label} {...alternative} />
+            ))}
             <Chip
               label="Type it"
               aria-label={`Type the ${label.toLowerCase()}`}
@@ -59,11 +60,12 @@ export function NameField({ control, name, scanResults }: NameFieldProps): React
     );
   }
   return (
-    <View className="gap-1">
+    <View className={clsx(alternatives.length > 0 && 'rounded-field bg-surface-muted')}>
       <FormTextField
         control={control}
         name={name}
         label={label}
+        placeholder={placeholder}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={isTyping}
@@ -71,7 +73,7 @@ export function NameField({ control, name, scanResults }: NameFieldProps): React
         onFocus={() => setIsTyping(true)}
         {...getScanFieldProps(field.value, scanResults.length > 0)}
       />
-      {chips.length > 0 && <ChipGroup scrollable>{chips}</ChipGroup>}
+      {alternatives.length > 0 && <AlternativeList alternatives={alternatives} />}
     </View>
   );
 }

@@ -28,13 +28,11 @@ export function RecognitionProgressView({
 
   return (
     <ScanLayout
-      navigationBar={<NavigationBar title={title} onClose={onClose} />}
-      frameContent={
-        <View className="flex-1 overflow-hidden rounded-field">
-          <Photo uri={photoUri} label="Your photo of the bag" className="flex-1" />
-          <ScanLine />
-        </View>
+      background={
+        <Photo uri={photoUri} label="Your photo of the bag" className="absolute inset-0" />
       }
+      navigationBar={<NavigationBar title={title} onClose={onClose} />}
+      frameContent={<ScanLine />}
     >
       <View aria-live="polite" className="mt-9 flex-row items-center justify-center gap-2">
         <Spinner />

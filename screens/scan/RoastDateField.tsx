@@ -1,4 +1,4 @@
-import { endOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { DateField } from '../../components/DateField';
@@ -22,7 +22,7 @@ export function RoastDateField({ control, isScanned }: RoastDateFieldProps): Rea
       maximumDate={endOfDay(today)}
       onChange={date => onChange(toCalendarDate(date))}
       onClear={() => onChange(null)}
-      className="flex-1"
+      className="grow basis-[150px]"
       {...getScanFieldProps(value, isScanned)}
     />
   );

@@ -21,7 +21,7 @@ export function RoastLevelField({ control, isScanned }: RoastLevelFieldProps): R
       labelHint={isUnread ? "We couldn't read this" : undefined}
       highlighted={isUnread}
     >
-      <View className="pt-1">
+      <View className="py-1.5">
         <ChipGroup>
           {ROAST_LEVELS.map(level => (
             <Chip

@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DarkScope } from '../../components/DarkScope';
+import { Scrim } from '../../components/Scrim';
 
+const SCRIM_OPACITY = 0.8;
 const CORNER_CLASS_NAMES = [
   'left-0 top-0 rounded-tl-card border-l-[3px] border-t-[3px]',
   'right-0 top-0 rounded-tr-card border-r-[3px] border-t-[3px]',
@@ -13,7 +15,7 @@ const CORNER_CLASS_NAMES = [
 
 interface ScanLayoutProps {
   /** Fills the screen behind everything else. */
-  background?: ReactNode;
+  background: ReactNode;
   navigationBar: ReactNode;
   frameContent?: ReactNode;
   /** The status text and controls under the frame. */
@@ -32,14 +34,18 @@ export function ScanLayout({
     <DarkScope className="flex-1 bg-background">
       {isFocused && <StatusBar barStyle="light-content" />}
       {background}
-      <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <View style={{ paddingTop: insets.top }}>
+        <Scrim transparentEdge="bottom" opacity={SCRIM_OPACITY} className="-bottom-8 top-0" />
         {navigationBar}
-        <View className="mx-10 mt-8 flex-1 p-3">
-          {frameContent}
-          {CORNER_CLASS_NAMES.map(className => (
-            <View key={className} className={`absolute h-11 w-11 border-white ${className}`} />
-          ))}
-        </View>
+      </View>
+      <View className="z-10 mx-10 mt-8 flex-1">
+        {frameContent}
+        {CORNER_CLASS_NAMES.map(className => (
+          <View key={className} className={`absolute h-11 w-11 border-white ${className}`} />
+        ))}
+      </View>
+      <View style={{ paddingBottom: insets.bottom }}>
+        <Scrim transparentEdge="top" opacity={SCRIM_OPACITY} className="-top-6 bottom-0" />
         <View className="min-h-56 justify-between gap-3 px-gutter pb-5 pt-4">{children}</View>
       </View>
     </DarkScope>

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withRepeat,
   withTiming,
@@ -9,8 +10,9 @@ import Animated, {
 
 const SWEEP_DURATION_MS = 1400;
 
-/** Moves a line up and down its parent. Reanimated holds it still under reduced motion. */
-export function ScanLine(): ReactElement {
+/** Moves a line up and down its parent. Renders nothing under reduced motion. */
+export function ScanLine(): ReactElement | null {
+  const isMotionReduced = useReducedMotion();
   const [height, setHeight] = useState(0);
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -21,9 +23,12 @@ export function ScanLine(): ReactElement {
     progress.set(withRepeat(withTiming(1, { duration: SWEEP_DURATION_MS }), -1, true));
   }, [progress]);
 
+  if (isMotionReduced) {
+    return null;
+  }
   return (
     <View
-      className="absolute inset-0"
+      className="absolute inset-x-2 inset-y-5"
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       <Animated.View style={animatedStyle}>

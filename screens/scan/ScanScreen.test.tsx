@@ -179,6 +179,27 @@ describe('a successful scan', () => {
     expect(screen.getByLabelText('Bean name')).toHaveDisplayValue('Harvest Series');
   });
 
+  test('a roast level that was read can be changed', async () => {
+    const { pressButton, user } = await renderScan({
+      result: buildScanResult({ roastLevel: 'light' }),
+    });
+    await pressButton('Take photo');
+    await pressButton('Roast level, Light');
+
+    await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+    expect(await screen.findByRole('button', { name: 'Roast level, Dark' })).toBeVisible();
+  });
+
+  test('an unread name replaces the summary with the photo', async () => {
+    const { pressButton } = await renderScan({ result: buildScanResult({ beanName: null }) });
+
+    await pressButton('Take photo');
+
+    expect(await screen.findByRole('button', { name: 'Your photo of the bag' })).toBeVisible();
+    expect(screen.queryByText(/^We read/)).toBeNull();
+  });
+
   test('Scan the back fills only the empty fields', async () => {
     const { pressButton, api } = await renderScan();
     await pressButton('Take photo');

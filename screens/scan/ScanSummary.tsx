@@ -13,9 +13,7 @@ function formatNextStep(emptyFieldCount: number): string {
   if (emptyFieldCount === 0) {
     return 'Everything is filled in.';
   }
-  return emptyFieldCount === 1
-    ? 'One still needs a look.'
-    : `${emptyFieldCount} still need a look.`;
+  return emptyFieldCount === 1 ? 'One still needs a look.' : 'The others are optional.';
 }
 
 interface ScanSummaryProps {
@@ -32,7 +30,6 @@ export function ScanSummary({
   onRetake,
 }: ScanSummaryProps): ReactElement {
   const emptyFieldCount = useWatch({ control, compute: values => listEmptyFields(values).length });
-  const readCount = countScannedFields(scanResults);
   return (
     <View className="flex-row items-center gap-3">
       <Photo
@@ -43,10 +40,10 @@ export function ScanSummary({
       />
       <View className="flex-1">
         <Typography role="heading" variant="heading">
-          {readCount > 0 ? `We read ${formatCount(readCount, 'detail')}` : 'Photo attached'}
+          We read {formatCount(countScannedFields(scanResults), 'detail')}
         </Typography>
         <Typography variant="caption" tone="textMuted">
-          {readCount > 0 ? formatNextStep(emptyFieldCount) : 'Only the two names are needed.'}
+          {formatNextStep(emptyFieldCount)}
         </Typography>
       </View>
       <TextButton label="Retake" onPress={onRetake} />

@@ -27,7 +27,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>):
         <EmptyView
           icon={Ban}
           title="No one is blocked"
-          message="To block someone, open the menu on their profile or on one of their posts."
+          message="You can block someone from their profile, or from the menu on a post or comment."
         />
       );
     }

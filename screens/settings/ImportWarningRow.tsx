@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
 import { formatDate } from '../../domain/dates';
@@ -31,6 +32,7 @@ export function ImportWarningRow({ kind, warnings }: ImportWarningRowProps): Rea
   const { noun, outcome, reason } = TEXTS[kind];
   const title = `${formatCount(warnings.length, noun)} ${outcome}`;
   const unlistedCount = warnings.length - MAX_LISTED_WARNINGS;
+  const closeSheet = (): void => setIsSheetVisible(false);
   return (
     <>
       <ListRow
@@ -40,8 +42,8 @@ export function ImportWarningRow({ kind, warnings }: ImportWarningRowProps): Rea
         subtitle={reason}
         onPress={() => setIsSheetVisible(true)}
       />
-      <BottomSheet visible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
-        <View>
+      <BottomSheet visible={isSheetVisible} title={title} onClose={closeSheet}>
+        <ListGroup>
           {warnings
             .slice(0, MAX_LISTED_WARNINGS)
             .map(({ description, beanName, brewedAt }, index) => (
@@ -51,10 +53,11 @@ export function ImportWarningRow({ kind, warnings }: ImportWarningRowProps): Rea
                 subtitle={joinDetails([beanName, brewedAt && formatDate(brewedAt)])}
               />
             ))}
-        </View>
+        </ListGroup>
         {unlistedCount > 0 && (
           <Typography tone="textMuted">{`And ${formatInteger(unlistedCount)} more`}</Typography>
         )}
+        <Button label="Done" variant="secondary" onPress={closeSheet} />
       </BottomSheet>
     </>
   );

@@ -6,18 +6,17 @@ import type { BrewFormControl } from './brewFormControl';
 
 interface BrewedAtFieldProps {
   control: BrewFormControl;
-  /** Undefined for a new brew, which shows the current time. */
-  savedBrewedAt: string | undefined;
+  /** The form's value or, until the user picks one, the saved or current time. */
+  brewedAt: string;
 }
 
-export function BrewedAtField({ control, savedBrewedAt }: BrewedAtFieldProps): ReactElement {
+export function BrewedAtField({ control, brewedAt }: BrewedAtFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'brewedAt' });
-  const brewedAt = field.value ?? savedBrewedAt;
   return (
     <DateField
       label="Brewed on"
       mode="datetime"
-      value={brewedAt === undefined ? new Date() : new Date(brewedAt)}
+      value={new Date(brewedAt)}
       maximumDate={endOfToday()}
       error={fieldState.error?.message}
       onChange={date => field.onChange(date.toISOString())}

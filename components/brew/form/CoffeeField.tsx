@@ -2,6 +2,8 @@ import Bean from 'lucide-react-native/icons/bean';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { CoffeeNames } from '../../../domain/bag';
+import { formatDayAndTime } from '../../../domain/dates';
+import { joinDetails } from '../../../domain/text';
 import { Card } from '../../Card';
 import { CoffeeRow } from '../../coffee/CoffeeRow';
 import { ListRow } from '../../ListRow';
@@ -9,10 +11,11 @@ import { Typography } from '../../Typography';
 
 interface CoffeeFieldProps {
   coffee: CoffeeNames | null;
+  brewedAt: string;
   onPress: () => void;
 }
 
-export function CoffeeField({ coffee, onPress }: CoffeeFieldProps): ReactElement {
+export function CoffeeField({ coffee, brewedAt, onPress }: CoffeeFieldProps): ReactElement {
   if (coffee === null) {
     return (
       <Card padding="small" aria-label="Choose a coffee" onPress={onPress}>
@@ -32,6 +35,7 @@ export function CoffeeField({ coffee, onPress }: CoffeeFieldProps): ReactElement
     <Card padding="small" aria-label={`Change coffee: ${coffee.beanName}`} onPress={onPress}>
       <CoffeeRow
         coffee={coffee}
+        subtitle={joinDetails([coffee.roasterName, formatDayAndTime(brewedAt, new Date())])}
         tileSize={46}
         trailing={
           <Typography variant="captionStrong" tone="accent" className="pr-1.5">

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getElapsedSec } from '../../../domain/timer';
 import { usePlatform } from '../../../platform/PlatformProvider';
+import { useIsNarrowWindow } from '../../../theme/useWindowSize';
 import { BottomSheet } from '../../BottomSheet';
 import { Button } from '../../Button';
 import { useDeferredAction } from '../../useDeferredAction';
@@ -27,6 +28,7 @@ export function TimerSheet({
   onClose,
 }: TimerSheetProps): ReactElement {
   const { haptics } = usePlatform();
+  const isNarrow = useIsNarrowWindow();
   const { closeWithAction, runDeferredAction } = useDeferredAction(onClose);
 
   function startTimer(): void {
@@ -53,7 +55,7 @@ export function TimerSheet({
         <View className="flex-row gap-2">
           <Button label="Reset" variant="secondary" onPress={() => onStartedAtChange(null)} />
           <Button
-            label="Stop and use this time"
+            label={isNarrow ? 'Use this time' : 'Stop and use this time'}
             onPress={() => stopTimer(getElapsedSec(startedAtMs, Date.now()))}
             className="flex-1"
           />
