@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { createTestUser } from './support/accounts';
 import { goOffline, goOnline } from './support/device';
@@ -52,7 +53,10 @@ test('a saved barcode supplies the names of the next scan', async ({ openApp }) 
 
 test('the photo of a bag scanned offline is uploaded after reconnecting', async ({ openApp }) => {
   const user = await createTestUser();
-  const page = await openApp({ user, cameraPermission: 'granted' });
+  // The camera stand-in cannot fetch its image while offline.
+  const imageBase64 = await readFile('dev/public/bags/gatomboya.jpg', 'base64');
+  const cameraImageUri = `data:image/jpeg;base64,${imageBase64}`;
+  const page = await openApp({ user, cameraPermission: 'granted', cameraImageUri });
   await expect(page.getByText('No brews yet')).toBeVisible();
   await goOffline(page);
   await scanSampleBag(page);
