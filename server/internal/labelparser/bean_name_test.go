@@ -33,6 +33,9 @@ func TestBeanNameChoice(t *testing.T) {
 	for name, testCase := range map[string]layoutCase{
 		"over larger packaging text": buildLayoutCase("Karimu", buildHeading("WHOLE BEAN COFFEE"), buildBody("KARIMU")),
 		"over a larger country":      buildLayoutCase("Karimu", buildHeading("KENYA"), buildLine("KARIMU", 30)),
+		"over a brewing method":      buildLayoutCase("Karimu", buildHeading("ESPRESSO"), buildGap(), buildHeading("KARIMU"), buildBody("Kenya")),
+		"over a list of places":      buildLayoutCase("Karimu", buildBody("Gikambo, Kenya"), buildBody("Karimu")),
+		"over a cut-off process":     buildLayoutCase("Karimu", buildBody("Natur"), buildGap(), buildBody("Karimu")),
 		"over flavors":               buildLayoutCase("Karimu", buildBody("Plum, Starfruit, Cocoa"), buildBody("Karimu")),
 		"over a slogan":              buildLayoutCase("Karimu", buildBody("WE MAKE MORNINGS BETTER"), buildGap(), buildBody("KARIMU")),
 		"over its grower":            buildLayoutCase("Night Ferry", buildHeading("Night Ferry"), buildLine("by Finca Aurora", 36)),
@@ -58,6 +61,8 @@ func TestNameFormat(t *testing.T) {
 		"L'AURORE":         "L'Aurore",
 		"SAILOR'S DELIGHT": "Sailor's Delight",
 		"McAdam Blend":     "McAdam Blend",
+		"lnkwell":          "Inkwell",
+		"MIRAD0R":          "Mirador",
 		"NiGHT FeRRY":      "Night Ferry",
 	} {
 		assert.Equal(t, expected, extractBeanName(buildHeading(printed)))
@@ -70,4 +75,12 @@ func TestWordsThatOCRSplitFormOneName(t *testing.T) {
 	actual := extractLines(buildCell("MIRADOR", 18, 0), buildCell("EL", 0, 1), buildCell("Peru", 0, 25))
 
 	assert.Equal(t, "El Mirador", getFilledValue(actual.BeanName))
+}
+
+func TestCharacterThatOverlappingBoxesBothReadAppearsOnce(t *testing.T) {
+	t.Parallel()
+
+	actual := extractLines(buildCell("MIRA", 0, 0), buildCell("ADOR", 20, 0), buildCell("Peru", 0, 25))
+
+	assert.Equal(t, "Mirador", getFilledValue(actual.BeanName))
 }

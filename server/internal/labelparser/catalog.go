@@ -42,7 +42,7 @@ func prepareKnownNames(names []string, getStem func(tokenList) string) []knownNa
 
 // ListRoasterQueries returns the phrases to look up in a catalog of roasters, likeliest first.
 func (l Label) ListRoasterQueries() []string {
-	roasters, _ := rankNames(l.rows, Options{})
+	roasters, _ := l.rankNames(Options{})
 	return listValues(roasters)
 }
 

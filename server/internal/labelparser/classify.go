@@ -55,7 +55,7 @@ func continuesParagraph(current *row) bool {
 
 func classifyRow(current *row) rowKind {
 	switch {
-	case findWebName(current.Text) != "":
+	case domainPattern.MatchString(current.Text) || findWebName(current.Text) != "":
 		return kindWebAddress
 	case current.tokens[0].isKey || current.tokens[0].field != fieldNone:
 		return kindKeyValue

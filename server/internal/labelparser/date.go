@@ -11,8 +11,10 @@ var (
 	letterRunPattern = regexp.MustCompile(`\p{L}{3,}`)
 	ordinalPattern   = regexp.MustCompile(`(?i)(\d)(?:st|nd|rd|th|er)\b|\b(?:de|of)\b`)
 	// A rubber stamp spaces the two digits of the day apart.
-	spacedDayPattern = regexp.MustCompile(`^([0-3]) (\d ?<)`)
-	zeroPattern      = regexp.MustCompile(`(\d|\b)[Oo](\d)|(\d)[Oo]\b`)
+	spacedDayPattern = regexp.MustCompile(`^([0-3]) (\d ?<)|([-./][0-3]) (\d)$`)
+	// OCR reads a slash as "1" and a zero as "O".
+	slashPattern = regexp.MustCompile(`\b(\d\d)1(\d\d/)|\b(\d\d/\d\d)1(\d\d)`)
+	zeroPattern  = regexp.MustCompile(`(\d|\b)[Oo](\d)|(\d)[Oo]\b`)
 )
 
 // dateFormat is a pattern over text in which normalizeDateText has replaced month names by "<number>".
@@ -73,7 +75,8 @@ func normalizeDateText(lineText string) string {
 	})
 	normalized = ordinalPattern.ReplaceAllString(normalized, "$1")
 	normalized = zeroPattern.ReplaceAllString(normalized, "${1}${3}0${2}")
-	return spacedDayPattern.ReplaceAllString(normalized, "$1$2")
+	normalized = slashPattern.ReplaceAllString(normalized, "$1$3/$2$4")
+	return spacedDayPattern.ReplaceAllString(normalized, "$1$2$3$4")
 }
 
 func (f dateFormat) readMatch(match []string, isMonthFirst bool) printedDate {

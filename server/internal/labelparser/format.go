@@ -18,8 +18,11 @@ var respelledCategories = []category{
 var (
 	// Deliberate mixed case, as in "Ridge", "McAdam" and "O'Neill".
 	mixedCasePattern = regexp.MustCompile(`^(?:\p{Lu}['’])?\p{Lu}\p{Ll}+(?:\p{Lu}\p{Ll}{2,})?(?:['’]s)?$`)
-	vowelPattern     = regexp.MustCompile(`(?i)[aeiouy]|[^\x00-\x7f]`)
-	elisionPattern   = regexp.MustCompile(`^[DLO]['’]\p{Ll}`)
+	// OCR confuses "I" with "l" and "O" with "0".
+	misreadInitialPattern = regexp.MustCompile(`^l([bcdfgkmnprstvz])`)
+	misreadZeroPattern    = regexp.MustCompile(`(^|\p{L})0(\p{L})|(\p{L}{3})0$`)
+	vowelPattern          = regexp.MustCompile(`(?i)[aeiouy]|[^\x00-\x7f]`)
+	elisionPattern        = regexp.MustCompile(`^[DLO]['’]\p{Ll}`)
 )
 
 func formatRoasterName(p phrase) string {
@@ -79,9 +82,10 @@ func formatToken(t *token) string {
 			return candidate.spelling
 		}
 	}
-	isAbbreviation := !vowelPattern.MatchString(t.text) || strings.ContainsFunc(t.text, unicode.IsDigit)
-	if isAbbreviation || mixedCasePattern.MatchString(t.text) {
-		return t.text
+	word := misreadZeroPattern.ReplaceAllString(misreadInitialPattern.ReplaceAllString(t.text, "I$1"), "${1}${3}O${2}")
+	isAbbreviation := !vowelPattern.MatchString(word) || strings.ContainsFunc(word, unicode.IsDigit)
+	if isAbbreviation || mixedCasePattern.MatchString(word) {
+		return word
 	}
-	return elisionPattern.ReplaceAllStringFunc(cases.Title(language.Und).String(t.text), strings.ToUpper)
+	return elisionPattern.ReplaceAllStringFunc(cases.Title(language.Und).String(word), strings.ToUpper)
 }

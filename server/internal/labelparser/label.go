@@ -1,8 +1,8 @@
 // Package labelparser extracts a coffee's fields from the text lines of its bag. It does no I/O.
 //
 // Parse tags the words with the vocabularies, links the lines by position, pairs keys with values
-// and classifies each line. Extract then reads the closed-vocabulary fields by rule, and ranks the
-// remaining phrases as roaster and bean name by the weighted signals in signals.go.
+// and scores each phrase as roaster and as bean name by the weighted signals in signals.go.
+// Extract applies the known names, ranks both names together and reads the other fields by rule.
 package labelparser
 
 import (
@@ -75,6 +75,8 @@ type Fields struct {
 // Label is the analyzed text of one photo.
 type Label struct {
 	rows []*row
+	// roasters and beanNames are scored without the catalog.
+	roasters, beanNames []candidate
 }
 
 // Parse analyzes lines, which may be in any order.
@@ -82,7 +84,8 @@ func Parse(lines []Line) Label {
 	rows := buildRows(lines)
 	assignKeys(rows)
 	classifyRows(rows)
-	return Label{rows: rows}
+	roasters, beanNames := scoreCandidates(rows)
+	return Label{rows: rows, roasters: roasters, beanNames: beanNames}
 }
 
 // HasText reports whether the photo holds a legible word or number, as opposed to OCR noise.
@@ -96,7 +99,7 @@ func (l Label) HasText() bool {
 // Extract returns the best reading of every field.
 func (l Label) Extract(options Options) Fields {
 	country, region := extractOrigin(l.rows)
-	roasters, beanNames := rankNames(l.rows, options)
+	roasters, beanNames := l.rankNames(options)
 	return Fields{
 		Roaster:            selectBest(roasters),
 		BeanName:           selectBest(beanNames),

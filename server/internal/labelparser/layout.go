@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"math"
 	"slices"
+	"strings"
 	"unicode"
 )
 
@@ -11,6 +12,8 @@ import (
 const (
 	maxWordGap         = 0.15
 	maxWordHeightRatio = 1.35
+	maxMarginOverlap   = 0.6
+	maxRepeatedLength  = 2
 
 	maxBlockGap         = 0.7
 	maxBlockHeightRatio = 1.3
@@ -58,8 +61,11 @@ func findBodyHeight(rows []*row) float64 {
 	if len(rows) == 0 {
 		return 0
 	}
-	byHeight := slices.SortedFunc(slices.Values(rows), func(a, b *row) int { return cmp.Compare(a.Box.Height, b.Box.Height) })
-	return byHeight[len(rows)/3].Box.Height
+	return sortByHeightDescending(rows)[len(rows)-1-len(rows)/3].Box.Height
+}
+
+func sortByHeightDescending(rows []*row) []*row {
+	return slices.SortedStableFunc(slices.Values(rows), func(a, b *row) int { return cmp.Compare(b.Box.Height, a.Box.Height) })
 }
 
 // isStrayCharacter is true for the single letter or digit that OCR reads in an ornament.
@@ -81,10 +87,26 @@ func joinAdjacentLines(lines []Line) []Line {
 			joined = append(joined, line)
 			continue
 		}
-		left := joined[index]
-		joined[index] = Line{Text: left.Text + " " + line.Text, Confidence: min(left.Confidence, line.Confidence), Box: joinBoxes(left.Box, line.Box)}
+		joined[index] = joinLines(joined[index], line)
 	}
 	return joined
+}
+
+func joinLines(left, right Line) Line {
+	joinedText := left.Text + " " + right.Text
+	// Boxes that overlap by more than their margins have both read the characters between them.
+	if measureOffset(left.Box, right.Box).gapX < -maxMarginOverlap*right.Box.Height {
+		for length := 1; length <= min(maxRepeatedLength, len(right.Text)); length++ {
+			if strings.HasSuffix(left.Text, right.Text[:length]) {
+				joinedText = left.Text + right.Text[length:]
+			}
+		}
+	}
+	return Line{
+		Text:       joinedText,
+		Confidence: min(left.Confidence, right.Confidence),
+		Box:        joinBoxes(left.Box, right.Box),
+	}
 }
 
 // findNearestRow returns the row closest to origin that satisfies isEligible, or nil.

@@ -53,7 +53,8 @@ func findMisreadTerms(words tokenList, lineConfidence float64) []term {
 	if terms == nil || len(strings.Fields(terms[0].spelling)) < len(words) {
 		return nil
 	}
-	mayBeName := lineConfidence >= clearConfidence && len(folded) < minClearLengthForOneEdit
+	mayBeName := (lineConfidence >= clearConfidence && len(folded) < minClearLengthForOneEdit) ||
+		(len(folded) == minLengthForOneEdit && terms[0].category == categoryRegion)
 	if mayBeName && !slices.Contains(frequentCategories, terms[0].category) {
 		return nil
 	}

@@ -8,6 +8,9 @@ import (
 )
 
 const (
+	// maxPhraseCount bounds the work on a text-heavy label, at the cost of its smallest print.
+	maxPhraseCount = 150
+
 	maxPhraseSegmentCount = 3
 	maxPhraseRowCount     = 3
 	maxPhraseTokenCount   = 7
@@ -21,7 +24,8 @@ const (
 // nameFields are the fields whose value can be a name.
 var nameFields = []labelField{fieldNone, fieldRoaster, fieldName, fieldFarm, fieldProducer}
 
-var quantityPattern = regexp.MustCompile(`(?i)^\d+(?:g|gr|gm|ge|kg|[o0]z|lbs?|m|masl|msnm)$`)
+// quantityPattern also matches the number in "100% Arabica".
+var quantityPattern = regexp.MustCompile(`(?i)^(?:100|\d+(?:g|gr|gm|ge|kg|[o0]z|lbs?|m|masl|msnm))$`)
 
 // phrase is a run of tokens that may be a name, with the rows that it spans.
 type phrase struct {
@@ -40,10 +44,13 @@ func (p phrase) overlaps(other phrase) bool {
 // listPhrases returns every run of segments and every stack of rows that may be a name, with and without its boilerplate.
 func listPhrases(rows []*row) []phrase {
 	var phrases []phrase
-	for _, current := range rows {
+	for _, current := range sortByHeightDescending(rows) {
 		if current.kind == kindWebAddress {
 			tokens := tokenize(Line{Text: findWebName(current.Text), Confidence: 1})
 			phrases = appendVariants(phrases, phrase{tokens, []*row{current}})
+			continue
+		}
+		if len(phrases) >= maxPhraseCount {
 			continue
 		}
 		segments := listSegments(current)

@@ -10,9 +10,12 @@ const (
 	// maxRankedCount bounds the candidates per name, because every pair of them is compared.
 	maxRankedCount = 24
 	// A candidate below minCandidateScore is not worth offering as an alternative.
-	minCandidateScore = -7
+	minCandidateScore = -3.5
 	// overlapAgreement is the chance that a name is acceptable when an overlapping phrase is the ideal one.
 	overlapAgreement = 0.5
+	// The bean name's probability is raised to this power, because it understates how often the best
+	// reading is right: a bag often has several acceptable names, such as its farm and its grower.
+	beanNameCalibration = 0.55
 )
 
 // candidate is a phrase in the role of the roaster or of the bean name.
@@ -25,10 +28,9 @@ type candidate struct {
 }
 
 // rankNames returns the readings of the roaster and of the bean name, best first.
-func rankNames(rows []*row, options Options) (roasters, beanNames []Field[string]) {
-	roasterCandidates, beanCandidates := scoreCandidates(rows)
-	roasterCandidates = selectTopCandidates(applyKnownRoasters(roasterCandidates, rows, options.KnownRoasters))
-	beanCandidates = selectTopCandidates(applyKnownBeanNames(beanCandidates, options.KnownBeanNames))
+func (l Label) rankNames(options Options) (roasters, beanNames []Field[string]) {
+	roasterCandidates := selectTopCandidates(applyKnownRoasters(slices.Clone(l.roasters), l.rows, options.KnownRoasters))
+	beanCandidates := selectTopCandidates(applyKnownBeanNames(slices.Clone(l.beanNames), options.KnownBeanNames))
 
 	// A pair is as likely as the product of its odds, unless both names would use the same words.
 	// The extra last index stands for a name that is not printed.
@@ -44,7 +46,11 @@ func rankNames(rows []*row, options Options) (roasters, beanNames []Field[string
 			}
 		}
 	}
-	return listReadings(roasterCandidates, roasterOdds, totalOdds), listReadings(beanCandidates, beanOdds, totalOdds)
+	beanNames = listReadings(beanCandidates, beanOdds, totalOdds)
+	for index, reading := range beanNames {
+		beanNames[index].Confidence = math.Pow(reading.Confidence, beanNameCalibration)
+	}
+	return listReadings(roasterCandidates, roasterOdds, totalOdds), beanNames
 }
 
 func scoreCandidates(rows []*row) (roasters, beanNames []candidate) {

@@ -20,6 +20,7 @@ func TestRoastDateFormats(t *testing.T) {
 	t.Parallel()
 	for _, printed := range []string{
 		"20/05/2026", "20.5.26", "20-05-26", "20 05 2026", "5/20/26", "2026-05-20", "2026.5.20", "2O/O5/2O26",
+		"20105/26", "20/0512026", "2026-05-2 0",
 		"20 May 2026", "20MAY26", "2 0 MAY 2026", "20th May '26", "May 20, 2026", "20 de mayo de 2026", "20. Mai 2026",
 	} {
 		assert.Equal(t, "2026-05-20", formatRoastDate(extractBody("Roast date", printed)), printed)

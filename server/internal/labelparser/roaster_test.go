@@ -27,7 +27,7 @@ func TestRoasterBelowTheBeanName(t *testing.T) {
 		"misread suffix":            buildLayoutCase("Gable Coffee Roasters", buildHeading("GABLE"), setConfidence(buildBody("COEEEE KOASTLRS"), 0.7)),
 		"prefix in the row above":   buildLayoutCase("Caffè Ottavio", buildHeading("CAFFE"), buildHeading("OTTAVIO")),
 		"name in two rows":          buildLayoutCase("Pilot Light Roasters", buildHeading("PILOT"), buildHeading("LIGHT"), buildBody("ROASTERS")),
-		"address after the suffix":  buildLayoutCase("Gable Roasters", buildBody("GABLE ROASTERS Duluth")),
+		"address after the suffix":  buildLayoutCase("Gable Roasters", buildBody("GABLE ROASTERS Denver")),
 		"description with a suffix": buildLayoutCase("Gable", buildHeading("GABLE"), buildBody("Alpine Coffee Roasters")),
 		"founding year":             buildLayoutCase("Gable", buildHeading("GABLE"), buildBody("SINCE 1987")),
 		"roasted by":                buildLayoutCase("Gable", buildBody("Roasted by Gable")),

@@ -11,6 +11,11 @@ import (
 const (
 	maxAdjacentGap = 1.3
 	maxNearbyGap   = 4.0
+)
+
+const (
+	// maxLogoRowCount is the number of rows that a logo has besides the name.
+	maxLogoRowCount = 3
 
 	minStemSimilarity = 0.6
 	// A shorter stem occurs inside unrelated words.
@@ -19,20 +24,19 @@ const (
 
 var foundingYearPattern = regexp.MustCompile(`(?i)\b(?:est|estd|established|since|desde|depuis|seit|dal|sinds|sedan)\b|\b1[89]\d\d$`)
 
-// hasAdjacentRow reports whether a row directly above, below or after the phrase satisfies isMatch.
-func (p phrase) hasAdjacentRow(isMatch func(*row) bool) bool {
+// listAdjacentRows returns the rows directly above, below and after the phrase.
+func (p phrase) listAdjacentRows() []*row {
 	first, last := p.getFirstRow(), p.getLastRow()
-	return (first.isWithin(first.above, maxAdjacentGap) && isMatch(first.above)) ||
-		(last.isWithin(last.below, maxAdjacentGap) && isMatch(last.below)) ||
-		(last.isWithin(last.right, maxAdjacentGap) && isMatch(last.right))
+	return slices.DeleteFunc([]*row{first.above, last.below, last.right}, func(neighbor *row) bool {
+		return !first.isWithin(neighbor, maxAdjacentGap) && !last.isWithin(neighbor, maxAdjacentGap)
+	})
 }
 
 // findBusinessSuffix returns words such as "Coffee Roasters" that follow the phrase in rows of their own.
 func (p phrase) findBusinessSuffix() tokenList {
-	const maxRowCount = 3
 	var suffix tokenList
 	current := p.getLastRow()
-	for range maxRowCount {
+	for range maxLogoRowCount {
 		neighbors := []*row{current.right, current.below}
 		index := slices.IndexFunc(neighbors, func(next *row) bool {
 			return current.isWithin(next, maxAdjacentGap) && next.tokens.isBusinessSuffix() && next.Box.Height < maxStackHeightRatio*p.getHeight()
@@ -74,8 +78,11 @@ func (p phrase) isDescribedBy(descriptor *row, label *nameContext) bool {
 	if descriptor.kind == kindWebAddress || slices.Contains(p.rows, descriptor) {
 		return false
 	}
-	for descriptor.isWithin(descriptor.above, maxAdjacentGap) && descriptor.above.tokens.isBusinessSuffix() {
-		descriptor = descriptor.above
+	for range maxLogoRowCount {
+		above := descriptor.above
+		if descriptor.isWithin(above, maxAdjacentGap) && (above.tokens.isBusinessSuffix() || foundingYearPattern.MatchString(above.Text)) {
+			descriptor = above
+		}
 	}
 	isUnderHeading := descriptor.isWithin(descriptor.above, maxAdjacentGap) && descriptor.above.kind == kindHeading &&
 		!isTagline(descriptor.above) && !descriptor.above.tokens.hasOnlyCategory(categoryGenericWord)
@@ -90,7 +97,7 @@ func (p phrase) isDescribedBy(descriptor *row, label *nameContext) bool {
 }
 
 func measureAdjacentTagline(p phrase, _ *nameContext) float64 {
-	return toUnit(p.hasAdjacentRow(isTagline))
+	return toUnit(slices.ContainsFunc(p.listAdjacentRows(), isTagline))
 }
 
 // isTagline is true for what logos print under a name: a city, a founding year or a phrase about coffee.
@@ -104,7 +111,7 @@ func measureAdjacentOrigin(p phrase, _ *nameContext) float64 {
 	hasOrigin := func(r *row) bool {
 		return r.kind == kindHeading && r.tokens.hasCategory(categoryCountry, categoryRegion)
 	}
-	return toUnit(p.hasAdjacentRow(hasOrigin) || slices.ContainsFunc(p.rows, hasOrigin))
+	return toUnit(slices.ContainsFunc(p.listAdjacentRows(), hasOrigin) || slices.ContainsFunc(p.rows, hasOrigin))
 }
 
 // measureNearbyCountry falls with the distance to the nearest row that names a country.
@@ -119,12 +126,26 @@ func measureNearbyCountry(p phrase, label *nameContext) float64 {
 	return proximity
 }
 
+// measureClosestToCountry is 1 for the proper name that stands closest to a country.
+func measureClosestToCountry(p phrase, label *nameContext) float64 {
+	return toUnit(p.tokens.hasUnknownWord() && slices.ContainsFunc(label.rows, func(origin *row) bool {
+		if origin.kind != kindHeading || !origin.tokens.hasCategory(categoryCountry) {
+			return false
+		}
+		closest := findNearestRow(origin, label.nameRows, func(other *row) bool { return other.tokens.hasUnknownWord() })
+		if origin.tokens.hasUnknownWord() && !strings.Contains(origin.Text, ",") {
+			closest = origin
+		}
+		return slices.Contains(p.rows, closest)
+	}))
+}
+
 // measureCountryBesideName is 1 for a bare country that only introduces a more specific name.
 func measureCountryBesideName(p phrase, _ *nameContext) float64 {
 	hasName := func(r *row) bool {
 		return r.kind == kindHeading && (r.tokens.hasUnknownWord() || r.tokens.hasCategory(categoryRegion, categoryFarmWord))
 	}
-	return toUnit(p.tokens.hasOnlyCategory(categoryCountry, categoryGenericWord) && (p.hasAdjacentRow(hasName) || slices.ContainsFunc(p.rows, hasName)))
+	return toUnit(p.tokens.hasOnlyCategory(categoryCountry, categoryGenericWord) && (slices.ContainsFunc(p.listAdjacentRows(), hasName) || slices.ContainsFunc(p.rows, hasName)))
 }
 
 // measureNearbyDetails falls with the distance to the flavors, process or variety that follow the phrase.

@@ -1,7 +1,6 @@
 package labelparser
 
 import (
-	"cmp"
 	"math"
 	"slices"
 )
@@ -36,7 +35,7 @@ func newNameContext(rows []*row, phrases []phrase) *nameContext {
 
 func findHeadingHeight(nameRows []*row) float64 {
 	const maxLeadRatio = 1.3
-	byHeight := slices.SortedFunc(slices.Values(nameRows), func(a, b *row) int { return cmp.Compare(b.Box.Height, a.Box.Height) })
+	byHeight := sortByHeightDescending(nameRows)
 	if len(byHeight) == 0 {
 		return 0
 	}
@@ -56,7 +55,23 @@ func (r *row) hasNameWord() bool {
 
 // measureSize is 1 for the largest names on the label and 0 at a quarter of their height.
 func measureSize(p phrase, label *nameContext) float64 {
-	return clampUnit(1 + math.Log2(p.getHeight()/label.headingHeight)/2)
+	return label.scaleHeight(p.getHeight())
+}
+
+func (c *nameContext) scaleHeight(height float64) float64 {
+	return clampUnit(1 + math.Log2(height/c.headingHeight)/2)
+}
+
+// measureCountryHeadline is the size by which an adjacent country exceeds a proper name.
+// Many labels set the country as the headline and the name as its subtitle.
+func measureCountryHeadline(p phrase, label *nameContext) float64 {
+	excess := 0.0
+	for _, neighbor := range p.listAdjacentRows() {
+		if neighbor.tokens.hasOnlyCategory(categoryCountry) && p.tokens.hasUnknownWord() {
+			excess = max(excess, label.scaleHeight(neighbor.Box.Height)-label.scaleHeight(p.getHeight()))
+		}
+	}
+	return excess
 }
 
 // measureOutsize is 1 for type that dwarfs every other name, as only a logo does.
@@ -164,7 +179,8 @@ func measureDetailRow(p phrase, _ *nameContext) float64 {
 }
 
 func isDetailRow(r *row) bool {
-	return !r.tokens.hasUnknownWord() && r.tokens.hasCategory(categoryCountry, categoryRegion, categoryVariety, categoryProcess)
+	isList := strings.Contains(r.Text, ",")
+	return (isList || !r.tokens.hasUnknownWord()) && r.tokens.hasCategory(categoryCountry, categoryRegion, categoryVariety, categoryProcess)
 }
 
 // measureSeparateNames is 1 for a stack of rows that each have enough words to be a name of their own.

@@ -5,6 +5,10 @@ import (
 	"strings"
 )
 
+var boilerplateWords = []string{
+	"coffee", "roasters", "roast", "beans", "arabica", "espresso", "filter", "natural", "washed", "light", "medium", "notes", "origin",
+}
+
 func measureRowKind(kind rowKind) func(phrase, *nameContext) float64 {
 	return func(p phrase, _ *nameContext) float64 { return toUnit(p.getFirstRow().kind == kind) }
 }
@@ -37,6 +41,13 @@ func measureCompanyAffix(p phrase, _ *nameContext) float64 {
 	return toUnit(hasPrefix || p.tokens[len(p.tokens)-1].hasCategory(categoryCompanyWord))
 }
 
+// measureLocationList is 1 in a row such as "Village, Region, Country".
+func measureLocationList(p phrase, _ *nameContext) float64 {
+	return toUnit(slices.ContainsFunc(p.rows, func(r *row) bool {
+		return strings.Contains(r.Text, ",") && r.tokens.hasCategory(categoryCountry, categoryRegion)
+	}))
+}
+
 // measureByline is 1 for the name in "by NAME", which credits a grower or a parent company.
 func measureByline(p phrase, _ *nameContext) float64 {
 	first := p.getFirstRow()
@@ -63,6 +74,13 @@ func measureBrandStyle(p phrase, _ *nameContext) float64 {
 	lowerCaseText := strings.ToLower(phraseText)
 	isLogotype := phraseText == lowerCaseText && len(p.getFirstRow().tokens) <= 3
 	return toUnit(p.tokens.hasUnknownWord() && (isLogotype || strings.Contains(lowerCaseText, "'s") || strings.Contains(phraseText, "&")))
+}
+
+// measureMisreadBoilerplate is 1 for a lone word that resembles one printed on most bags, such as "Natur".
+func measureMisreadBoilerplate(p phrase, _ *nameContext) float64 {
+	return toUnit(len(p.tokens) == 1 && p.tokens.hasUnknownWord() && slices.ContainsFunc(boilerplateWords, func(word string) bool {
+		return computeSimilarity(p.tokens[0].folded, foldText(word)) >= minLogoWordSimilarity
+	}))
 }
 
 // measureProperName is 1 for a phrase with a region or with a word outside the vocabularies.

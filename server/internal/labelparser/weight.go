@@ -3,6 +3,7 @@ package labelparser
 import (
 	"math"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 )
@@ -28,6 +29,8 @@ var (
 	// OCR often reads the "O" of "OZ" as a zero.
 	imperialUnits = []weightUnit{newWeightUnit(`[o0]z|ounces?`, 28.3495), newWeightUnit(`lbs?|pounds?`, 453.592)}
 
+	commonWeightsG = []float64{100, 125, 150, 200, 227, 250, 283, 300, 340, 400, 454, 500, 907, 1000}
+
 	thousandsPattern = regexp.MustCompile(`(?i)\b([1-9])[.,](\d{3} ?g)`)
 )
 
@@ -47,7 +50,7 @@ func readWeights(rows []*row, units []weightUnit) []Field[float64] {
 			for _, match := range unit.pattern.FindAllStringSubmatch(rowText, -1) {
 				amount, err := strconv.ParseFloat(strings.Replace(match[1], ",", ".", 1), 64)
 				if grams := math.Round(amount * unit.grams); err == nil && grams >= minWeightG && grams <= maxWeightG {
-					readings = append(readings, Field[float64]{grams, rateWeight(current)})
+					readings = append(readings, Field[float64]{grams, rateWeight(current, grams)})
 				}
 			}
 		}
@@ -55,8 +58,10 @@ func readWeights(rows []*row, units []weightUnit) []Field[float64] {
 	return readings
 }
 
-func rateWeight(weightRow *row) float64 {
+func rateWeight(weightRow *row, grams float64) float64 {
 	switch {
+	case weightRow.Confidence < legibleConfidence && !slices.Contains(commonWeightsG, grams):
+		return confidenceDoubtful
 	case weightRow.tokens.mentionsKey(fieldWeight) || weightRow.tokens[0].field == fieldWeight:
 		return confidenceKeyed
 	// A weight inside a sentence is usually the water of a recipe.

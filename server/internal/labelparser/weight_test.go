@@ -28,3 +28,10 @@ func TestExtractWeight(t *testing.T) {
 		assert.InDelta(t, expected, getFilledValue(extractBody(text).WeightG), 0, text)
 	}
 }
+
+func TestIllegibleWeightIsFilledOnlyIfItIsACommonSize(t *testing.T) {
+	t.Parallel()
+
+	assert.True(t, extractColumn(setConfidence(buildBody("340 g"), 0.8)).WeightG.IsConfident())
+	assert.False(t, extractColumn(setConfidence(buildBody("840 g"), 0.8)).WeightG.IsConfident())
+}

@@ -20,8 +20,9 @@ const (
 	minComponentProbability = 0.6
 	minComponentPixelCount  = 12
 
-	// maxBoxCount bounds the recognition time. The smallest print is dropped.
-	maxBoxCount = 40
+	// These counts bound the time for a text-heavy photo. The smallest print is dropped.
+	maxFragmentCount = 200
+	maxBoxCount      = 40
 )
 
 var detectionNormalization = normalization{
@@ -44,7 +45,8 @@ func (e *Engine) detectBoxes(ctx context.Context, source *image.RGBA) ([]Box, er
 		return nil, err
 	}
 
-	boxes := joinFragments(outlines)
+	slices.SortStableFunc(outlines, func(a, b []image.Point) int { return cmp.Compare(len(b), len(a)) })
+	boxes := joinFragments(outlines[:min(len(outlines), maxFragmentCount)])
 	for index, box := range boxes {
 		boxes[index] = expandCore(box).scale(1 / scale)
 	}

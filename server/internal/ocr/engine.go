@@ -35,8 +35,6 @@ type Line struct {
 	// Confidence is the mean probability of the characters, from 0 to 1.
 	Confidence float64
 	Box        Box
-	// StrokeWidth, in pixels, tells bold type from regular type of the same size.
-	StrokeWidth float64
 }
 
 // Engine holds the loaded models. It is safe for concurrent use.
@@ -87,9 +85,6 @@ func (e *Engine) ReadLines(ctx context.Context, photo image.Image) ([]Line, erro
 	lines, err = e.retryUncertainLines(ctx, source, lines)
 	if err != nil {
 		return nil, fmt.Errorf("recognize uncertain text again: %w", err)
-	}
-	for index, line := range lines {
-		lines[index].StrokeWidth = measureStrokeWidth(source, line.Box)
 	}
 	return rotateUpright(slices.DeleteFunc(lines, func(line Line) bool { return line.Confidence < minLineConfidence })), nil
 }

@@ -9,7 +9,7 @@ import (
 
 // The limits for fragments of one line, in multiples of the smaller fragment's height.
 const (
-	maxFragmentGap       = 1.2
+	maxFragmentGap       = 0.9
 	maxJoinedHeightRatio = 1.35
 )
 

@@ -2,7 +2,6 @@ package ocr
 
 import (
 	"image"
-	"math"
 	"slices"
 )
 
@@ -63,26 +62,4 @@ func measureRowContrasts(crop *image.RGBA) []float64 {
 		}
 	}
 	return contrasts
-}
-
-// measureStrokeWidth returns the mean width in pixels of the strokes in box: the amount of ink
-// along its middle rows, divided by the number of strokes that those rows cross.
-func measureStrokeWidth(source *image.RGBA, box Box) float64 {
-	crop := cropBox(source, box, computeCropWidth(box, 1))
-	getBrightness := func(column, row int) float64 {
-		pixel := crop.RGBAAt(column, row)
-		return float64(pixel.R) + float64(pixel.G) + float64(pixel.B)
-	}
-	const groundRow = 3
-	inkSum, edgeSum := 0.0, 0.0
-	for row := middleRowStart; row < middleRowEnd; row++ {
-		previousInk := 0.0
-		for column := range crop.Rect.Dx() {
-			brightness := getBrightness(column, row)
-			// Squaring suppresses the grain of the ground.
-			ink := math.Pow(brightness-(getBrightness(column, groundRow)+getBrightness(column, cropHeight-1-groundRow))/2, 2)
-			inkSum, edgeSum, previousInk = inkSum+ink, edgeSum+math.Abs(ink-previousInk), ink
-		}
-	}
-	return 2 * inkSum / max(edgeSum, 1) * box.Width / float64(crop.Rect.Dx())
 }

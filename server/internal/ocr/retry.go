@@ -10,7 +10,7 @@ import (
 
 const (
 	// A line below minRetryConfidence is an ornament.
-	minRetryConfidence = 0.3
+	minRetryConfidence = 0.4
 	// The largest lines hold the names, which no vocabulary can correct, so they get more attempts.
 	headingCount           = 6
 	headingRetryConfidence = 0.97
@@ -32,8 +32,7 @@ func (e *Engine) retryUncertainLines(ctx context.Context, source *image.RGBA, li
 		return nil, err
 	}
 	for index, retryCount := range retryCounts {
-		best := selectByVote(append([]Line{lines[index]}, readings[:retryCount]...))
-		lines[index].Text, lines[index].Confidence = best.Text, best.Confidence
+		lines[index].Text, lines[index].Confidence = selectByVote(append([]Line{lines[index]}, readings[:retryCount]...))
 		readings = readings[retryCount:]
 	}
 	return lines, nil
@@ -41,39 +40,37 @@ func (e *Engine) retryUncertainLines(ctx context.Context, source *image.RGBA, li
 
 func listRetries(line Line, isHeading bool) []attempt {
 	var retries []attempt
+	tight, loose := line.Box, line.Box
+	tight.Height *= 0.75
+	loose.Height *= 1.2
 	if line.Confidence < bodyRetryConfidence {
 		// Condensed type has too few time steps per character, and small print may have lost its ascenders.
-		taller := line.Box
-		taller.Height *= 1.2
-		retries = append(retries, attempt{taller, 1.6})
+		retries = append(retries, attempt{line.Box, 1.6}, attempt{loose, 1})
 	}
 	if isHeading && line.Confidence < headingRetryConfidence {
-		// Wide type has too many time steps, ornaments intrude into a box, and initials reach outside it.
-		tight, loose := line.Box, line.Box
-		tight.Height *= 0.75
-		loose.Width, loose.Height = loose.Width+loose.Height, 1.2*loose.Height
-		retries = append(retries, attempt{line.Box, 0.7}, attempt{tight, 0.9}, attempt{loose, 1.1})
+		// Wide type has too many time steps per character, and ornaments intrude into a box.
+		retries = append(retries, attempt{line.Box, 0.7}, attempt{tight, 0.9})
 	}
 	return retries
 }
 
-// selectByVote returns the best reading of the text whose readings have the highest total score.
-func selectByVote(readings []Line) Line {
-	getKey := func(line Line) string { return strings.ToLower(strings.ReplaceAll(line.Text, " ", "")) }
-	scoreByKey, confidenceByKey := map[string]float64{}, map[string]float64{}
-	for _, reading := range readings {
-		key := getKey(reading)
-		scoreByKey[key] += scoreLine(reading)
-		confidenceByKey[key] = max(confidenceByKey[key], reading.Confidence)
+// selectByVote returns the text whose readings have the highest total score. Its confidence is that
+// of its best reading if another one confirms it, and otherwise the mean of all readings.
+func selectByVote(readings []Line) (text string, confidence float64) {
+	listAgreeing := func(line Line) []Line {
+		return slices.DeleteFunc(slices.Clone(readings), func(other Line) bool {
+			return !strings.EqualFold(strings.ReplaceAll(line.Text, " ", ""), strings.ReplaceAll(other.Text, " ", ""))
+		})
 	}
 	best := slices.MaxFunc(readings, func(a, b Line) int {
 		// The model drops spaces far more often than it invents them.
-		return cmp.Or(
-			cmp.Compare(scoreByKey[getKey(a)], scoreByKey[getKey(b)]),
-			cmp.Compare(len(a.Text), len(b.Text)),
-			cmp.Compare(a.Confidence, b.Confidence),
-		)
+		return cmp.Or(cmp.Compare(sumScores(listAgreeing(a)), sumScores(listAgreeing(b))), cmp.Compare(len(a.Text), len(b.Text)))
 	})
-	best.Confidence = confidenceByKey[getKey(best)]
-	return best
+	if agreeing := listAgreeing(best); len(agreeing) > 1 {
+		return best.Text, slices.MaxFunc(agreeing, func(a, b Line) int { return cmp.Compare(a.Confidence, b.Confidence) }).Confidence
+	}
+	for _, reading := range readings {
+		confidence += reading.Confidence / float64(len(readings))
+	}
+	return best.Text, confidence
 }

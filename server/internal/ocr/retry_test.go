@@ -9,15 +9,23 @@ import (
 func TestAgreeingReadingsOutvoteAMoreConfidentOne(t *testing.T) {
 	t.Parallel()
 
-	actual := selectByVote([]Line{{Text: "I KARIMU", Confidence: 0.97}, {Text: "KARIMU", Confidence: 0.9}, {Text: "KARiMU", Confidence: 0.85}})
+	actual, _ := selectByVote([]Line{{Text: "I KARIMU", Confidence: 0.97}, {Text: "KARIMU", Confidence: 0.9}, {Text: "KARiMU", Confidence: 0.85}})
 
-	assert.Equal(t, "KARIMU", actual.Text)
+	assert.Equal(t, "KARIMU", actual)
 }
 
 func TestVoteKeepsTheReadingWithSpaces(t *testing.T) {
 	t.Parallel()
 
-	actual := selectByVote([]Line{{Text: "ELMIRADOR", Confidence: 0.99}, {Text: "EL MIRADOR", Confidence: 0.95}})
+	actual, _ := selectByVote([]Line{{Text: "ELMIRADOR", Confidence: 0.99}, {Text: "EL MIRADOR", Confidence: 0.95}})
 
-	assert.Equal(t, "EL MIRADOR", actual.Text)
+	assert.Equal(t, "EL MIRADOR", actual)
+}
+
+func TestUnconfirmedReadingHasTheMeanConfidence(t *testing.T) {
+	t.Parallel()
+
+	_, actual := selectByVote([]Line{{Text: "Jooo", Confidence: 0.9}, {Text: "8088", Confidence: 0.5}})
+
+	assert.InDelta(t, 0.7, actual, 1e-9)
 }

@@ -1,8 +1,10 @@
 package scan
 
 import (
+	"cmp"
 	"context"
 	"fmt"
+	"sync/atomic"
 	"time"
 
 	"peaberry/api"
@@ -13,14 +15,17 @@ const (
 	// maxScansPerWorker counts the running scan and the waiting ones, each of which holds its upload in memory.
 	maxScansPerWorker = 12
 	// maxQueueWait leaves a scan enough of scanTimeout to finish.
-	maxQueueWait   = 10 * time.Second
-	busyRetryAfter = 5 * time.Second
+	maxQueueWait     = 10 * time.Second
+	maxEstimatedWait = 6 * time.Second
+	busyRetryAfter   = 5 * time.Second
 )
 
 // queue bounds the scans that run and the scans that wait.
 type queue struct {
 	admitted chan struct{}
 	running  chan struct{}
+	// recentScanDuration is a moving average, in nanoseconds.
+	recentScanDuration atomic.Int64
 }
 
 func newQueue(workerCount int) *queue {
@@ -28,8 +33,12 @@ func newQueue(workerCount int) *queue {
 }
 
 // acquireWorker waits for a free worker, in arrival order. It returns a recognizer_busy error
-// at once when the queue is full, and after maxQueueWait otherwise.
+// at once when the queue is full or too slow, and after maxQueueWait if that estimate was wrong.
 func (q *queue) acquireWorker(ctx context.Context) (release func(), err error) {
+	precedingScanCount := len(q.admitted) / cap(q.running)
+	if wait := time.Duration(int64(precedingScanCount) * q.recentScanDuration.Load()); wait > maxEstimatedWait {
+		return nil, newBusyError("estimated wait %s exceeds maxEstimatedWait %s", wait.Round(time.Second), maxEstimatedWait)
+	}
 	select {
 	case q.admitted <- struct{}{}:
 	default:
@@ -38,7 +47,9 @@ func (q *queue) acquireWorker(ctx context.Context) (release func(), err error) {
 
 	select {
 	case q.running <- struct{}{}:
+		startTime := time.Now()
 		return func() {
+			q.recordScanDuration(time.Since(startTime))
 			<-q.running
 			<-q.admitted
 		}, nil
@@ -49,6 +60,12 @@ func (q *queue) acquireWorker(ctx context.Context) (release func(), err error) {
 	}
 	<-q.admitted
 	return nil, err
+}
+
+func (q *queue) recordScanDuration(duration time.Duration) {
+	const smoothingFactor = 4
+	average := cmp.Or(q.recentScanDuration.Load(), int64(duration))
+	q.recentScanDuration.Store(average + (int64(duration)-average)/smoothingFactor)
 }
 
 func newBusyError(format string, arguments ...any) error {

@@ -68,6 +68,32 @@ func TestFullQueueRefusesAScanWithoutWaiting(t *testing.T) {
 	})
 }
 
+func TestSlowQueueRefusesAScanWithoutWaiting(t *testing.T) {
+	t.Parallel()
+	synctest.Test(t, func(t *testing.T) {
+		q, releaseWorker := createQueueWithBusyWorker(t)
+		time.AfterFunc(maxEstimatedWait+time.Second, releaseWorker)
+		_, err := q.acquireWorker(t.Context())
+		require.NoError(t, err)
+		startTime := time.Now()
+
+		_, err = q.acquireWorker(t.Context())
+
+		assertBusyError(t, err)
+		assert.Zero(t, time.Since(startTime))
+	})
+}
+
+func TestIdleQueueAdmitsAScanAfterSlowOnes(t *testing.T) {
+	t.Parallel()
+	q := newQueue(1)
+	q.recordScanDuration(scanTimeout)
+
+	_, err := q.acquireWorker(t.Context())
+
+	assert.NoError(t, err)
+}
+
 func TestQueuedScanIsRefusedBeforeTheScanTimeout(t *testing.T) {
 	t.Parallel()
 	synctest.Test(t, func(t *testing.T) {
