@@ -3,6 +3,7 @@ package labelparser
 import (
 	"math"
 	"slices"
+	"strings"
 )
 
 // nameContext holds what the signals need to know about the whole label.
