@@ -10,6 +10,7 @@ import type {
   RoasterDetail,
   SearchSegment,
 } from '../services/api/generated';
+import { useAppDispatch } from '../store/hooks';
 import { toRemoteData, type RefreshableData, type RemoteData } from './remoteData';
 import { useToday } from './useToday';
 
@@ -23,7 +24,16 @@ const { getCoffee, getCollection, getDiscover, getRoaster } = discoveryApi.endpo
 /** Trending coffees and the collections that are current on the device's date. */
 export function useDiscoveryLists(): RefreshableData<Discovery> {
   const localDate = toCalendarDate(useToday());
-  return toRemoteData(getDiscover.useQuery({ localDate }, REVALIDATE));
+  const dispatch = useAppDispatch();
+  const lists = toRemoteData(getDiscover.useQuery({ localDate }, REVALIDATE));
+
+  /** Also reloads the results of an open search. */
+  function refresh(): Promise<unknown> {
+    dispatch(discoveryApi.util.invalidateTags(['Discovery']));
+    return lists.refresh();
+  }
+
+  return { ...lists, refresh };
 }
 
 export function isSearchQuery(text: string): boolean {

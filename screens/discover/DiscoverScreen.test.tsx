@@ -110,6 +110,17 @@ test('pull to refresh reloads the lists', async () => {
   expect(await screen.findByText('Nothing is trending yet')).toBeVisible();
 });
 
+test('pull to refresh reloads the search results', async () => {
+  const { api, user } = await renderApp({ api: createDiscoveryApi(), route });
+  await user.paste(screen.getByRole('searchbox'), 'gato');
+  await screen.findByText('No one has logged that yet');
+  api.setResponse('GET /discover', buildDiscovery({ coffees: [buildRatedCoffee()] }));
+
+  await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await screen.findByText('Gatomboya AA')).toBeVisible();
+});
+
 test('See all lists the trending coffees after the first three', async () => {
   const { user } = await renderApp({ api: createDiscoveryApi(), route });
 
