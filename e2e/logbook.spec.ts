@@ -48,10 +48,14 @@ test('Acceptance check 4: Quick Log repeats the last brew and Undo removes it', 
 }) => {
   const page = await openApp({ user: await createUserWithBrew() });
   const rows = page.getByTestId('brew-row');
+  await getButton(page, 'Quick Log').waitFor();
+  // With the clock paused, a slow machine cannot use up the Undo period.
+  await page.clock.pauseAt(Date.now() + 60_000);
 
   await getButton(page, 'Quick Log').click();
   await expect(rows).toHaveCount(2);
-  await expect.poll(() => readTopRowText(rows)).toMatch(/Guji Hambela.*AeroPress · 15 g.*Rate/);
+  await expect.poll(() => readTopRowText(rows)).toMatch(/Guji Hambela.*AeroPress\s·\s15\sg.*Rate/);
+  await page.clock.fastForward(4_900);
   await getButton(page, 'Undo').click();
 
   await expect(rows).toHaveCount(1);
