@@ -126,20 +126,6 @@ func measureNearbyCountry(p phrase, label *nameContext) float64 {
 	return proximity
 }
 
-// measureClosestToCountry is 1 for the proper name that stands closest to a country.
-func measureClosestToCountry(p phrase, label *nameContext) float64 {
-	return toUnit(p.tokens.hasUnknownWord() && slices.ContainsFunc(label.rows, func(origin *row) bool {
-		if origin.kind != kindHeading || !origin.tokens.hasCategory(categoryCountry) {
-			return false
-		}
-		closest := findNearestRow(origin, label.nameRows, func(other *row) bool { return other.tokens.hasUnknownWord() })
-		if origin.tokens.hasUnknownWord() && !strings.Contains(origin.Text, ",") {
-			closest = origin
-		}
-		return slices.Contains(p.rows, closest)
-	}))
-}
-
 // measureCountryBesideName is 1 for a bare country that only introduces a more specific name.
 func measureCountryBesideName(p phrase, _ *nameContext) float64 {
 	hasName := func(r *row) bool {
