@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
 import { addPostRoutes } from '../../dev/api/postRoutes';
 import { buildBag, buildBrew } from '../../dev/testing/builders';
+import { pressButton } from '../../dev/testing/buttons';
 import { buildRatedCoffee } from '../../dev/testing/catalogBuilders';
 import { buildPost } from '../../dev/testing/postBuilders';
 import { renderApp, type RenderAppOptions, type RenderedApp } from '../../dev/testing/renderApp';
@@ -30,10 +31,6 @@ async function composeDiscussion() {
   const app = await renderCompose();
   await app.user.press(screen.getByRole('tab', { name: 'Discussion' }));
   return app;
-}
-
-async function pressButton({ user }: RenderedApp, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function addPhoto(app: RenderedApp) {
