@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"peaberry/api"
 )
@@ -34,6 +35,16 @@ func WaitUntil(t testing.TB, description string, isDone func() bool) {
 		case <-ticks:
 		}
 	}
+}
+
+// WaitForBlockedStatement waits until a statement in the database of db is waiting for a lock.
+func WaitForBlockedStatement(t testing.TB, db *gorm.DB) {
+	t.Helper()
+	WaitUntil(t, "a statement waits for a lock", func() bool {
+		result := db.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'")
+		require.NoError(t, result.Error)
+		return result.RowsAffected > 0
+	})
 }
 
 // AssertErrorCode asserts that body, the JSONDefault of a response, has the expected code.

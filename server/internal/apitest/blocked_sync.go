@@ -33,11 +33,7 @@ func (u *User) StartBlockedSync(t testing.TB, db *gorm.DB) *BlockedSync {
 		blocked.response, err = u.SyncLogbookWithResponse(t.Context(), blocked.Request)
 		return err
 	})
-	WaitUntil(t, "the sync waits for the lock", func() bool {
-		result := db.Exec("SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'")
-		require.NoError(t, result.Error)
-		return result.RowsAffected > 0
-	})
+	WaitForBlockedStatement(t, db)
 	return blocked
 }
 

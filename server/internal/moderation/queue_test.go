@@ -116,3 +116,16 @@ func TestDeletedCommentLeavesTheQueue(t *testing.T) {
 
 	assert.Empty(t, curator.ReadReportQueue(t).Comments)
 }
+
+func TestBlockedCuratorLosesAccessWhenTheReportedCommenterIsDeleted(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author, commenter, curator := server.CreateTestUser(t), server.CreateTestUser(t), server.CreateTestCurator(t)
+	author.AddBlock(t, curator)
+	comment := commenter.AddComment(t, author.CreateDiscussionPost(t).ID)
+	author.AddCommentReport(t, comment.ID)
+
+	apitest.RequireNoContent(t, apitest.Must(commenter.DeleteMeWithResponse(t.Context())))
+
+	apitest.AssertErrorCode(t, api.ErrorCodeNotFound, apitest.Must(curator.GetPostWithResponse(t.Context(), comment.PostID)).JSONDefault)
+}

@@ -74,19 +74,13 @@ func (s *Service) DeleteComment(ctx context.Context, viewer visibility.Viewer, c
 		if err := checkMayDeleteComment(tx, viewer, commentID); err != nil {
 			return err
 		}
-		deletion := tx.Raw(
-			"UPDATE comments SET deleted_at = ?, text = '' WHERE id = ? AND deleted_at IS NULL RETURNING post_id",
-			database.Now(), commentID)
-		postIDs, err := view.FindAll[uuid.UUID](deletion, "deleted comment")
-		if err != nil || len(postIDs) == 0 {
+		// The post is locked before its comment, in the order of account deletion.
+		query := tx.Clauses(database.ForNoKeyUpdate).Where("id = (SELECT post_id FROM comments WHERE id = ?)", commentID)
+		post, err := view.FindOne[model.Post](query, "comment")
+		if err != nil {
 			return err
 		}
-		err = tx.Model(&model.Report{}).Where("comment_id = ?", commentID).
-			Update("status", model.ReportStatusResolved).Error
-		if err != nil {
-			return fmt.Errorf("resolve reports of comment %s: %w", commentID, err)
-		}
-		return addToCounter(tx, postIDs[0], "comment_count", -1)
+		return eraseComment(tx, post.ID, commentID)
 	})
 }
 
@@ -108,6 +102,22 @@ func insertComment(tx *gorm.DB, viewer visibility.Viewer, draft CommentDraft) er
 		return err
 	}
 	return addToCounter(tx, draft.PostID, "comment_count", 1)
+}
+
+func eraseComment(tx *gorm.DB, postID, commentID uuid.UUID) error {
+	result := tx.Model(&model.Comment{}).Where("id = ? AND deleted_at IS NULL", commentID).
+		Updates(map[string]any{"deleted_at": database.Now(), "text": ""})
+	if result.Error != nil {
+		return fmt.Errorf("delete comment %s: %w", commentID, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil
+	}
+	err := tx.Model(&model.Report{}).Where("comment_id = ?", commentID).Update("status", model.ReportStatusResolved).Error
+	if err != nil {
+		return fmt.Errorf("resolve reports of comment %s: %w", commentID, err)
+	}
+	return addToCounter(tx, postID, "comment_count", -1)
 }
 
 func checkMayDeleteComment(tx *gorm.DB, viewer visibility.Viewer, commentID uuid.UUID) error {

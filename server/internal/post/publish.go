@@ -12,6 +12,7 @@ import (
 	"peaberry/api"
 	"peaberry/internal/apperror"
 	"peaberry/internal/catalog"
+	"peaberry/internal/database"
 	"peaberry/internal/logbook"
 	"peaberry/internal/media"
 	"peaberry/internal/model"
@@ -115,7 +116,8 @@ func publishAttachment(tx *gorm.DB, viewer visibility.Viewer, draft Draft) (*uui
 		return nil, nil
 	}
 	coffee := tx.Table("coffees").Scopes(visibility.ReadableCoffees(viewer)).Where("coffees.id = ?", *draft.CoffeeID)
-	if err := view.CheckExists(coffee, "coffee"); err != nil {
+	// The lock keeps the cleanup from clearing or deleting the coffee before the post is inserted.
+	if err := view.CheckExists(coffee.Clauses(database.ForKeyShare), "coffee"); err != nil {
 		return nil, err
 	}
 	return draft.CoffeeID, catalog.PublishCoffee(tx, viewer.ID, *draft.CoffeeID)

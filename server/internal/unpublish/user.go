@@ -5,8 +5,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-
-	"peaberry/internal/model"
 )
 
 // DeleteUserContent deletes the user's posts and likes, and turns their comments into
@@ -30,8 +28,11 @@ func DeleteUserContent(tx *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
 		return nil, fmt.Errorf("delete likes of user %s: %w", userID, err)
 	}
 
-	err = tx.Model(&model.Comment{}).Where("author_id = ?", userID).
-		Updates(map[string]any{"author_id": nil, "text": ""}).Error
+	// The queue omits placeholders, so no curator could resolve their reports.
+	err = tx.Exec(`
+		WITH anonymized AS (UPDATE comments SET author_id = NULL, text = '' WHERE author_id = ? RETURNING id)
+		UPDATE reports SET status = 'resolved' FROM anonymized WHERE reports.comment_id = anonymized.id`,
+		userID).Error
 	if err != nil {
 		return nil, fmt.Errorf("anonymize comments of user %s: %w", userID, err)
 	}
