@@ -52,6 +52,7 @@ func NewConfig(t testing.TB) config.Config {
 		Database:                 config.Database{URL: acquireDatabase(t), MaxConnections: maxConnections},
 		RedisURL:                 getRedisURL(),
 		RedisNamespace:           createRedisNamespace(t),
+		RedisTimeout:             waitTimeout,
 		JWTSecret:                rand.Text() + rand.Text(),
 		BcryptCost:               bcrypt.MinCost,
 		AuthRequestsPerIPPerHour: 1000,

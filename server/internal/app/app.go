@@ -65,6 +65,7 @@ func New(cfg config.Config, engine *ocr.Engine, logger *slog.Logger) (*App, erro
 		return nil, err
 	}
 	app := &App{logger: logger, db: db, redis: redis.NewClient(new(*redisOptions))}
+	app.redis.AddHook(timeoutHook{cfg.RedisTimeout})
 	if err := app.buildServices(cfg, engine, *redisOptions); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}

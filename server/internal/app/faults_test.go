@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -11,6 +12,7 @@ import (
 
 	"peaberry/api"
 	"peaberry/internal/apitest"
+	"peaberry/internal/config"
 )
 
 func getReadinessStatus(t *testing.T, server *apitest.Server) int {
@@ -90,6 +92,16 @@ func TestWithoutRedisUsersSignInSyncPostAndReadTheFeed(t *testing.T) {
 	post := server.StartSession(t, author).CreateExperiencePost(t)
 
 	assert.Equal(t, []uuid.UUID{post.ID}, viewer.ReadFeedPostIDs(t))
+}
+
+func TestSignUpAndPostingSucceedWhenRedisTimesOut(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, func(cfg *config.Config) { cfg.RedisTimeout = time.Nanosecond })
+
+	server.CreateTestUser(t).CreateDiscussionPost(t)
+
+	assert.Contains(t, server.Log.String(), "skip per-IP rate limit")
+	assert.Contains(t, server.Log.String(), "publish event")
 }
 
 func TestCodeMailResumesAfterRedisOutage(t *testing.T) {

@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net/mail"
 	"net/netip"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 	"golang.org/x/crypto/bcrypt"
@@ -29,8 +30,9 @@ type Config struct {
 	TrustedProxies     []netip.Prefix `env:"TRUSTED_PROXIES"`
 	LogLevel           slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 
-	RedisURL       string `env:"REDIS_URL,notEmpty"`
-	RedisNamespace string `env:"REDIS_NAMESPACE" envDefault:"peaberry"`
+	RedisURL       string        `env:"REDIS_URL,notEmpty"`
+	RedisNamespace string        `env:"REDIS_NAMESPACE" envDefault:"peaberry"`
+	RedisTimeout   time.Duration `env:"REDIS_TIMEOUT" envDefault:"1s"`
 
 	JWTSecret                string `env:"JWT_SECRET,notEmpty"`
 	BcryptCost               int    `env:"BCRYPT_COST" envDefault:"12"`
@@ -89,6 +91,9 @@ func (c Config) validate() error {
 	}
 	if c.AuthRequestsPerIPPerHour < 1 {
 		return fmt.Errorf("AUTH_REQUESTS_PER_IP_PER_HOUR is %d, must be at least 1", c.AuthRequestsPerIPPerHour)
+	}
+	if c.RedisTimeout <= 0 {
+		return fmt.Errorf("REDIS_TIMEOUT is %s, must be positive", c.RedisTimeout)
 	}
 	return c.Database.validate()
 }

@@ -55,7 +55,7 @@ func TestLoadNamesEveryMissingVariable(t *testing.T) {
 }
 
 func TestLoadNamesVariableOutOfRange(t *testing.T) {
-	for _, variable := range []string{"JWT_SECRET=short", "BCRYPT_COST=3", "DATABASE_MAX_CONNECTIONS=0", "AUTH_REQUESTS_PER_IP_PER_HOUR=0"} {
+	for _, variable := range []string{"JWT_SECRET=short", "BCRYPT_COST=3", "DATABASE_MAX_CONNECTIONS=0", "AUTH_REQUESTS_PER_IP_PER_HOUR=0", "REDIS_TIMEOUT=0s"} {
 		t.Run(variable, func(t *testing.T) {
 			_, err := config.Load(append(slices.Clone(requiredVariables), variable))
 

@@ -4,13 +4,10 @@ import (
 	"context"
 	"encoding/json"
 	"log/slog"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
 )
-
-const publishTimeout = time.Second
 
 // Bus publishes events to every instance, including its own.
 //
@@ -53,8 +50,7 @@ func (b *Bus) publishEvent(ctx context.Context, event Event) {
 		return
 	}
 	// The event must go out even when the client that caused it has disconnected.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
-	defer cancel()
+	ctx = context.WithoutCancel(ctx)
 
 	payload, err := json.Marshal(event)
 	if err == nil {

@@ -24,6 +24,7 @@ func (b *Bus) Subscribe(ctx context.Context, onSubscribed func(), onEvent func(E
 	// Only Close interrupts a blocked receive. Its error is that of a connection already broken.
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
 
+	isSubscribed := false
 	for {
 		reply, err := receiveReply(ctx, subscription)
 		if err != nil {
@@ -31,6 +32,11 @@ func (b *Bus) Subscribe(ctx context.Context, onSubscribed func(), onEvent func(E
 		}
 		switch reply := reply.(type) {
 		case *redis.Subscription:
+			// go-redis can replace a connection without returning an error, as in a server's maintenance.
+			if isSubscribed {
+				return fmt.Errorf("client resubscribed to Redis channel %s", b.channel)
+			}
+			isSubscribed = true
 			onSubscribed()
 		case *redis.Message:
 			var event Event

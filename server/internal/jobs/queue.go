@@ -16,7 +16,6 @@ const (
 	codeMailTaskType = "code_mail"
 	cleanupTaskType  = "cleanup"
 
-	enqueueTimeout  = 2 * time.Second
 	codeMailTimeout = 30 * time.Second
 	// maxCodeMailRetries outlasts a code. The first retry after its expiry sends nothing and succeeds.
 	maxCodeMailRetries = 25
@@ -45,8 +44,6 @@ func (q *Queue) newCleanupTask() *asynq.Task {
 }
 
 func (q *Queue) enqueueTask(ctx context.Context, task *asynq.Task) error {
-	ctx, cancel := context.WithTimeout(ctx, enqueueTimeout)
-	defer cancel()
 	if _, err := q.client.EnqueueContext(ctx, task); err != nil {
 		return fmt.Errorf("enqueue %s job: %w", task.Type(), err)
 	}

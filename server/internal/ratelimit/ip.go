@@ -4,16 +4,12 @@ import (
 	"context"
 	"log/slog"
 	"net"
-	"time"
 
 	"github.com/redis/go-redis/v9"
 )
 
-const (
-	redisTimeout = 500 * time.Millisecond
-	// ipv6SubscriberBits is the prefix that one subscriber controls.
-	ipv6SubscriberBits = 64
-)
+// ipv6SubscriberBits is the prefix that one subscriber controls.
+const ipv6SubscriberBits = 64
 
 // IPLimiter counts requests per IP address in Redis, in fixed windows.
 type IPLimiter struct {
@@ -31,9 +27,6 @@ func NewIPLimiter(client *redis.Client, namespace string, window Window, logger 
 // Consume counts one request from ip and returns a rate_limited error when it exceeds the limit.
 // It allows every request while Redis is unreachable.
 func (l *IPLimiter) Consume(ctx context.Context, ip net.IP) error {
-	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
-	defer cancel()
-
 	if ip.To4() == nil {
 		ip = ip.Mask(net.CIDRMask(ipv6SubscriberBits, 8*net.IPv6len))
 	}
