@@ -55,18 +55,8 @@ func (s *Service) GetCoffeePage(ctx context.Context, viewer visibility.Viewer, c
 // still hold values from someone who shared the coffee and then made it private.
 func findCoffee(db *gorm.DB, viewer visibility.Viewer, coffeeID uuid.UUID) (view.Coffee, error) {
 	public := view.QueryCoffees(db, visibility.PublicCoffees(viewer)).Where("coffees.id = ?", coffeeID)
-	own := queryOwnCoffees(db, viewer).Where("coffees.id = ?", coffeeID)
+	own := view.QueryOwnCoffees(db, viewer).Where("coffees.id = ?", coffeeID)
 	return findPublicOrOwn[view.Coffee](public, own, "coffee")
-}
-
-// queryOwnCoffees returns the viewer's bags as view.Coffee rows, most recently edited first.
-func queryOwnCoffees(db *gorm.DB, viewer visibility.Viewer) *gorm.DB {
-	return db.Table("bags").
-		Select(`bags.coffee_id, coffees.roaster_id, bags.roaster_name, bags.bean_name,
-			bags.origin_country, bags.origin_region, bags.process, bags.roast_level`).
-		Joins("JOIN coffees ON coffees.id = bags.coffee_id").
-		Where("bags.user_id = ? AND bags.deleted_at IS NULL", viewer.ID).
-		Order("bags.version DESC")
 }
 
 func findPublicOrOwn[T any](public, own *gorm.DB, resource string) (T, error) {

@@ -22,7 +22,7 @@ func (s *Service) GetRoasterPage(ctx context.Context, viewer visibility.Viewer, 
 	db := s.db.WithContext(ctx)
 	public := db.Table("roasters").Select("roasters.name").
 		Scopes(visibility.PublicRoasters(viewer)).Where("roasters.id = ?", roasterID)
-	own := queryOwnCoffees(db, viewer).Select("bags.roaster_name").Where("coffees.roaster_id = ?", roasterID)
+	own := view.QueryOwnCoffees(db, viewer).Select("bags.roaster_name").Where("coffees.roaster_id = ?", roasterID)
 	name, err := findPublicOrOwn[string](public, own, "roaster")
 	if err != nil {
 		return RoasterPage{}, err

@@ -1,16 +1,13 @@
 package logbook
 
 import (
-	"errors"
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"peaberry/internal/apperror"
 	"peaberry/internal/catalog"
 	"peaberry/internal/database"
 	"peaberry/internal/model"
+	"peaberry/internal/view"
 )
 
 // PublishBrew makes one of the user's brews public inside tx, publishes its coffee and returns it.
@@ -20,13 +17,9 @@ func PublishBrew(tx *gorm.DB, userID, brewID uuid.UUID) (model.Brew, error) {
 	if err != nil {
 		return model.Brew{}, err
 	}
-	var brew model.Brew
-	err = tx.Take(&brew, "user_id = ? AND id = ?", userID, brewID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return model.Brew{}, apperror.NotFound("brew")
-	}
+	brew, err := view.FindOne[model.Brew](tx.Where("user_id = ? AND id = ?", userID, brewID), "brew")
 	if err != nil {
-		return model.Brew{}, fmt.Errorf("find brew %s: %w", brewID, err)
+		return model.Brew{}, err
 	}
 	if brew.Visibility == model.VisibilityPublic {
 		return brew, nil

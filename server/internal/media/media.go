@@ -16,9 +16,9 @@ import (
 	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
-	"peaberry/internal/apperror"
 	"peaberry/internal/model"
 	"peaberry/internal/ratelimit"
+	"peaberry/internal/view"
 	"peaberry/internal/visibility"
 )
 
@@ -91,13 +91,10 @@ func (s *Service) Save(ctx context.Context, ownerID uuid.UUID, photo image.Image
 
 // Open returns the file of a photo that the viewer may read. The caller closes it.
 func (s *Service) Open(ctx context.Context, viewer visibility.Viewer, key string) (*os.File, error) {
-	var record model.Media
-	err := s.db.WithContext(ctx).Scopes(visibility.Media(viewer)).Take(&record, "media.key = ?", key).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NotFound("media")
-	}
+	query := s.db.WithContext(ctx).Scopes(visibility.Media(viewer)).Where("media.key = ?", key)
+	record, err := view.FindOne[model.Media](query, "media")
 	if err != nil {
-		return nil, fmt.Errorf("find media: %w", err)
+		return nil, err
 	}
 	file, err := os.Open(s.buildPath(record.Key))
 	if err != nil {

@@ -16,15 +16,8 @@ const (
 	PostTypeDiscussion PostType = "discussion"
 )
 
-// PostStatus is derived by PostgreSQL from a post's moderation, withdrawal and deletion.
+// PostStatus is visible, hidden or deleted. PostgreSQL derives it from moderation, withdrawal and deletion.
 type PostStatus string
-
-// The statuses of a post.
-const (
-	PostStatusVisible PostStatus = "visible"
-	PostStatusHidden  PostStatus = "hidden"
-	PostStatusDeleted PostStatus = "deleted"
-)
 
 // Moderation is the effect of reports and curators on a post.
 type Moderation string

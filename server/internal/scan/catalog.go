@@ -35,22 +35,13 @@ type roaster struct {
 	Name string
 }
 
-func (c readableCatalog) queryOwnCoffees() *gorm.DB {
-	return c.db.Table("bags").
-		Select(`bags.coffee_id, coffees.roaster_id, bags.roaster_name, bags.bean_name,
-			bags.origin_country, bags.origin_region, bags.process, bags.roast_level`).
-		Joins("JOIN coffees ON coffees.id = bags.coffee_id").
-		Where("bags.user_id = ? AND bags.deleted_at IS NULL", c.viewer.ID).
-		Order("bags.version DESC")
-}
-
 func (c readableCatalog) queryPublicCoffees() *gorm.DB {
 	return view.QueryCoffees(c.db, visibility.PublicCoffees(c.viewer))
 }
 
 // listOwnCoffees returns the coffees of the viewer's bags, most recently saved first.
 func (c readableCatalog) listOwnCoffees() ([]view.Coffee, error) {
-	return findCoffees(c.queryOwnCoffees().Limit(maxOwnBagCount))
+	return findCoffees(view.QueryOwnCoffees(c.db, c.viewer).Limit(maxOwnBagCount))
 }
 
 // listCoffeesByBarcode returns the viewer's own coffees first.
@@ -60,7 +51,7 @@ func (c readableCatalog) listCoffeesByBarcode(barcode string) ([]view.Coffee, er
 		return nil, nil
 	}
 	return findCoffees(
-		c.queryOwnCoffees().Where("bags.barcode IN ?", spellings).Limit(maxBarcodeCoffeeCount),
+		view.QueryOwnCoffees(c.db, c.viewer).Where("bags.barcode IN ?", spellings).Limit(maxBarcodeCoffeeCount),
 		c.queryPublicCoffees().Where("coffees.barcode IN ?", spellings).Order("coffees.name_key").Limit(maxBarcodeCoffeeCount),
 	)
 }

@@ -37,6 +37,16 @@ func QueryCoffees(db *gorm.DB, scope visibility.Scope) *gorm.DB {
 	return db.Table("coffees").Select(CoffeeColumns).Joins(roasterJoin).Scopes(scope)
 }
 
+// QueryOwnCoffees returns a query for the viewer's bags as Coffee rows, most recently edited first.
+func QueryOwnCoffees(db *gorm.DB, viewer visibility.Viewer) *gorm.DB {
+	return db.Table("bags").
+		Select(`bags.coffee_id, coffees.roaster_id, bags.roaster_name, bags.bean_name,
+			bags.origin_country, bags.origin_region, bags.process, bags.roast_level`).
+		Joins("JOIN coffees ON coffees.id = bags.coffee_id").
+		Where("bags.user_id = ? AND bags.deleted_at IS NULL", viewer.ID).
+		Order("bags.version DESC")
+}
+
 // QueryRatedCoffees returns a query for the RatedCoffee rows in scope. The figures are subqueries
 // in the select list, which PostgreSQL evaluates only for the rows within the LIMIT.
 func QueryRatedCoffees(db *gorm.DB, scope visibility.Scope) *gorm.DB {

@@ -12,8 +12,7 @@ import (
 	"peaberry/internal/visibility"
 )
 
-const userColumns = `users.id AS user_id, users.handle,
-	coalesce(users.display_name, users.handle) AS display_name, users.avatar_key`
+const userColumns = `users.id AS user_id, users.handle, users.display_name, users.avatar_key`
 
 // User is the public part of an account.
 type User struct {
