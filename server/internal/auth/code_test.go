@@ -137,6 +137,16 @@ func TestCodeIsRefusedOnTheSixthAttempt(t *testing.T) {
 	apitest.AssertErrorCode(t, api.ErrorCodeInvalidCode, verifyCode(t, server.Server, email, code).JSONDefault)
 }
 
+func TestNewRequestInvalidatesThePreviousCode(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	previousCode := server.obtainCode(t, email)
+
+	requestCode(t, server.Server, email)
+
+	apitest.AssertErrorCode(t, api.ErrorCodeInvalidCode, verifyCode(t, server.Server, email, previousCode).JSONDefault)
+}
+
 func TestNewCodeAllowsNewAttempts(t *testing.T) {
 	t.Parallel()
 	server := newMailServer(t)
@@ -197,6 +207,17 @@ func TestFirstCodeSignInRevokesEarlierSessions(t *testing.T) {
 	server.signInWithCode(t, user.Email)
 
 	assert.False(t, user.IsSignedIn(t))
+}
+
+func TestFirstCodeSignInClosesSocketsOfEarlierSessions(t *testing.T) {
+	t.Parallel()
+	server := newMailServer(t)
+	user := server.CreateTestUser(t)
+	socket := server.OpenSocket(t, user)
+
+	server.signInWithCode(t, user.Email)
+
+	assert.Equal(t, closeUnauthenticated, socket.ReceiveCloseCode(t))
 }
 
 func TestLaterCodeSignInKeepsPasswordAndSessions(t *testing.T) {

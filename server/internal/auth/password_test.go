@@ -15,9 +15,10 @@ import (
 )
 
 const (
-	wrongPassword       = "wrong password"
-	newPassword         = "a new password"
-	maxPasswordFailures = 10
+	wrongPassword        = "wrong password"
+	newPassword          = "a new password"
+	maxPasswordFailures  = 10
+	closeUnauthenticated = 4401
 )
 
 func signUp(t *testing.T, server *apitest.Server, email, password string) *api.SignUpResponse {
@@ -180,6 +181,17 @@ func TestSetPasswordRevokesOnlyTheOtherSessions(t *testing.T) {
 
 	assert.True(t, user.IsSignedIn(t))
 	assert.False(t, otherDevice.IsSignedIn(t))
+}
+
+func TestSetPasswordClosesSocketsOfOtherSessions(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := server.CreateTestUser(t)
+	socket := server.OpenSocket(t, server.StartSession(t, user))
+
+	setPassword(t, user, new(apitest.Password))
+
+	assert.Equal(t, closeUnauthenticated, socket.ReceiveCloseCode(t))
 }
 
 func TestSetPasswordRequiresTheCurrentPassword(t *testing.T) {

@@ -137,3 +137,16 @@ func TestPrivatePhotoRespondsLikeUnknownKey(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, private.StatusCode())
 	assert.Equal(t, unknown.Body, private.Body)
 }
+
+func TestOnlyTheCurrentAvatarIsReadableByOtherUsers(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner, viewer := server.CreateTestUser(t), server.CreateTestUser(t)
+	previous, current := owner.UploadPhoto(t), owner.UploadPhoto(t)
+	owner.UpdateProfile(t, api.UserUpdate{AvatarKey: &previous.Key})
+
+	owner.UpdateProfile(t, api.UserUpdate{AvatarKey: &current.Key})
+
+	assert.Equal(t, http.StatusOK, apitest.Must(viewer.GetMediaWithResponse(t.Context(), current.Key)).StatusCode())
+	assert.Equal(t, http.StatusNotFound, apitest.Must(viewer.GetMediaWithResponse(t.Context(), previous.Key)).StatusCode())
+}
