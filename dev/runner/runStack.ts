@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import concurrently, { type ConcurrentlyResult } from 'concurrently';
 import waitOn from 'wait-on';
 import { buildServer, getServerEnvironment, getServerPath, runServerCommand } from './apiServer';
@@ -33,7 +34,8 @@ function startProcesses(stack: Stack): ConcurrentlyResult {
   };
   const metro = {
     name: 'metro',
-    command: `exec node_modules/.bin/expo start --port ${stack.metroPort}`,
+    // By default Metro uses only one of two cores.
+    command: `exec node_modules/.bin/expo start --port ${stack.metroPort} --max-workers ${availableParallelism()}`,
     env: {
       EXPO_NO_TELEMETRY: '1',
       EXPO_OFFLINE: '1',
