@@ -5,7 +5,6 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('./files', () => ({ getFileSizeBytes: () => 250_000 }));
 jest.mock('./temporaryFiles', () => ({
   moveToTemporaryDirectory: async uri => uri.replace('/tmp/', '/temporary/'),
 }));
@@ -32,6 +31,5 @@ test('resizePhoto saves a 12-megapixel photo as a 1,600 px JPEG of quality 0.7',
     uri: '/temporary/0.7.jpeg',
     width: 1200,
     height: 1600,
-    sizeBytes: 250_000,
   });
 });

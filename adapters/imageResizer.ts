@@ -1,6 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { fitPhotoSize, PHOTO_JPEG_QUALITY, type ImageResizer } from '../platform/imageResizer';
-import { getFileSizeBytes } from './files';
 import { moveToTemporaryDirectory } from './temporaryFiles';
 
 export const imageResizer: ImageResizer = {
@@ -20,6 +19,6 @@ export const imageResizer: ImageResizer = {
     // A decoded photo holds tens of megabytes until it is released or garbage collected.
     [original, resized, context].forEach(nativeObject => nativeObject.release());
     const uri = await moveToTemporaryDirectory(savedUri);
-    return { uri, width, height, sizeBytes: getFileSizeBytes(uri) };
+    return { uri, width, height };
   },
 };

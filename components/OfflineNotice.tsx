@@ -4,7 +4,6 @@ import { Notice } from './Notice';
 
 interface OfflineNoticeProps {
   message?: string;
-  className?: string;
 }
 
 export function OfflineNotice(props: OfflineNoticeProps): ReactElement {

@@ -9,7 +9,6 @@ export interface ImageSize {
 /** A JPEG in a temporary directory. `Files.persistPhoto` keeps it. */
 export interface ResizedPhoto extends ImageSize {
   uri: string;
-  sizeBytes: number;
 }
 
 export interface ImageResizer {

@@ -21,6 +21,6 @@ export const imageResizer: ImageResizer = {
     const bitmap = await createImageBitmap(await readBlob(uri));
     const size = fitPhotoSize(bitmap);
     const jpeg = await encodeJpeg(bitmap, size, PHOTO_JPEG_QUALITY);
-    return { ...size, uri: URL.createObjectURL(jpeg), sizeBytes: jpeg.size };
+    return { ...size, uri: URL.createObjectURL(jpeg) };
   },
 };

@@ -45,7 +45,7 @@ export function createTestPlatform({
     haptics: { playEffect: jest.fn() },
     imageCache: { clear: jest.fn(async () => {}) },
     imageResizer: {
-      resizePhoto: jest.fn(async uri => ({ uri, width: 1200, height: 1600, sizeBytes: 250_000 })),
+      resizePhoto: jest.fn(async uri => ({ uri, width: 1200, height: 1600 })),
     },
     networkStatus: createTestNetworkStatus(isOnline),
     openStorage: createMemoryStorage(),

@@ -4,44 +4,17 @@ import { addPostRoutes } from '../../dev/api/postRoutes';
 import { buildBag, buildBrew } from '../../dev/testing/builders';
 import { pressButton } from '../../dev/testing/buttons';
 import { buildRatedCoffee } from '../../dev/testing/catalogBuilders';
-import { buildPost } from '../../dev/testing/postBuilders';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '../../dev/testing/renderApp';
-import type { BrewRecord } from '../../domain/records';
+import {
+  addPhoto,
+  composeDiscussion,
+  composeExperience,
+  listSentPosts,
+  POST_TEXT,
+  renderCompose,
+} from '../../dev/testing/composeSteps';
+import { renderApp, type RenderedApp } from '../../dev/testing/renderApp';
 import { brewDeleted } from '../../store/records/actions';
 import { selectBagById, selectBrewById } from '../../store/records/selectors';
-
-const POST_TEXT = 'Text of my post';
-
-async function renderCompose({ api = createTestApi(), ...options }: RenderAppOptions = {}) {
-  addPostRoutes(api, { posts: [buildPost({ text: 'Text of the top post' })] });
-  const app = await renderApp({ api, route: { name: 'Compose' }, ...options });
-  await app.user.paste(screen.getByLabelText('Post text'), POST_TEXT);
-  return app;
-}
-
-function composeExperience(brew: BrewRecord, options: RenderAppOptions = {}) {
-  return renderCompose({
-    brews: [brew],
-    route: { name: 'Compose', params: { brewId: brew.id } },
-    ...options,
-  });
-}
-
-async function composeDiscussion() {
-  const app = await renderCompose();
-  await app.user.press(screen.getByRole('tab', { name: 'Discussion' }));
-  return app;
-}
-
-async function addPhoto(app: RenderedApp) {
-  app.platform.photoPicker.pickPhoto.mockResolvedValue('file:///tmp/cup.jpg');
-  await pressButton(app, 'Add a photo');
-  await screen.findByRole('button', { name: 'Remove photo' });
-}
-
-function listSentPosts({ api }: RenderedApp) {
-  return api.listRequests('POST /posts').map(request => request.body);
-}
 
 describe('publishing', () => {
   test('opens the feed with the post on top and no pill', async () => {
