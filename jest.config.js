@@ -19,7 +19,7 @@ const ES_MODULE_PACKAGE_PREFIXES = [
 ];
 
 /** These render nothing, so their tests run without loading React Native. */
-const LOGIC_DIRECTORIES = ['domain', 'platform', 'services', 'store', 'theme'].map(
+const LOGIC_DIRECTORIES = ['dev/runner', 'domain', 'platform', 'services', 'store', 'theme'].map(
   directory => `<rootDir>/${directory}/`,
 );
 

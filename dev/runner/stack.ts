@@ -15,13 +15,28 @@ export interface Stack {
   redisUrl: string;
 }
 
+/** Returns the value of `variableName`, or `defaultUrl` if it is unset or empty. */
+export function readServiceUrl(
+  variableName: string,
+  defaultUrl: string,
+  environment: Partial<NodeJS.ProcessEnv> = process.env,
+): string {
+  const url = environment[variableName] || defaultUrl;
+  if (!URL.canParse(url) || !url.includes('://')) {
+    throw new Error(
+      `${variableName} must be a URL such as ${defaultUrl}, with any password percent-encoded`,
+    );
+  }
+  return url;
+}
+
 export const DEV_STACK: Stack = {
   name: 'dev',
   apiPort: Number(process.env.PORT ?? 8080),
   metroPort: 8081,
   smtpPort: 2525,
-  databaseUrl: process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
-  redisUrl: process.env.REDIS_URL ?? DEFAULT_REDIS_URL,
+  databaseUrl: readServiceUrl('DATABASE_URL', DEFAULT_DATABASE_URL),
+  redisUrl: readServiceUrl('REDIS_URL', DEFAULT_REDIS_URL),
 };
 
 /** Shares no port, database or Redis key with DEV_STACK, so both can run at once. */
