@@ -9,9 +9,10 @@ trap 'rm -rf "$output_directory"' EXIT
 # Metro's cache holds inlined EXPO_PUBLIC_* values, so a real build must not share it.
 export TMPDIR=$output_directory
 
-case "$(uname)" in
-  Darwin) hermesc=node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
-  *) hermesc=node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
+case "$(uname -sm)" in
+  Darwin*) hermesc=node_modules/hermes-compiler/hermesc/osx-bin/hermesc ;;
+  'Linux x86_64') hermesc=node_modules/hermes-compiler/hermesc/linux64-bin/hermesc ;;
+  *) hermesc= ;;
 esac
 
 npx expo-modules-autolinking verify
@@ -32,8 +33,14 @@ for platform in ios android; do
     exit 1
   fi
 
-  "$hermesc" -w -emit-binary -out "$bundle.hbc" "$bundle"
+  if [ -n "$hermesc" ]; then
+    "$hermesc" -w -emit-binary -out "$bundle.hbc" "$bundle"
+    bytecode_summary="$(wc -c <"$bundle.hbc") bytes of bytecode"
+  else
+    bytecode_summary="not compiled, because hermes-compiler has no binary for $(uname -sm)"
+  fi
+
   node node_modules/react-native/scripts/generate-codegen-artifacts.js \
     --path . --targetPlatform "$platform" --outputPath "$output_directory" >/dev/null
-  echo "$platform: $(wc -l <"$bundle.sources") modules, $(wc -c <"$bundle.hbc") bytes of bytecode"
+  echo "$platform: $(wc -l <"$bundle.sources") modules, $bytecode_summary"
 done
