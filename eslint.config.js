@@ -9,6 +9,7 @@ const CAPABILITY_LIBRARIES = [
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  'expo-file-system',
   'expo-image-manipulator',
   'react-native-blob-util',
   'react-native-bootsplash',

@@ -20,7 +20,7 @@ export function parseBag(bag: Bag): BagRecord {
   };
 }
 
-/** Drops `coffeeId`: the app reads a brew's coffee through its bag. */
+/** Drops `coffeeId`, which the device stores only on the bag. */
 export function parseBrew({ coffeeId: _coffeeId, ...brew }: Brew): BrewRecord {
   // After a leading spread V8 gives each record its own hidden class, which slows every selector.
   return {

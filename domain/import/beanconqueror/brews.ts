@@ -12,7 +12,7 @@ interface BrewReferences {
   mill: JsonObject | undefined;
 }
 
-/** Old espresso records keep the yield in `brew_quantity`. */
+/** An espresso's yield falls back to `brew_quantity`, which older backups used for it. */
 function readWater(brew: JsonObject, method: BrewMethod): unknown {
   const yieldG = method === 'espresso' ? readEnteredValue(brew.brew_beverage_quantity) : null;
   return yieldG ?? readEnteredValue(brew.brew_quantity);
@@ -31,7 +31,7 @@ function readBrewedAt(brew: JsonObject): unknown {
     : toTimestamp(timeSec);
 }
 
-/** The rating slider starts at -1 and defaults to 0. Both mean unrated. */
+/** Beanconqueror stores an unrated brew as 0 or -1. */
 function readRating({ rating }: JsonObject): unknown {
   const number = readNumber(rating);
   return number !== null && number <= 0 ? null : rating;

@@ -107,8 +107,8 @@ func parseBrew(write api.BrewWrite, now time.Time) (model.Brew, apperror.FieldEr
 	return brew, fields
 }
 
-// clampUpdatedAt limits updatedAt to server time, because a future timestamp would win every
-// conflict, and to PostgreSQL's precision, so that a retried write equals the stored one.
+// clampUpdatedAt limits updatedAt to server time, so that a clock set ahead cannot override later
+// edits, and to PostgreSQL's precision, so that a retried write equals the stored one.
 func clampUpdatedAt(updatedAt, now time.Time) time.Time {
 	if updatedAt.After(now) {
 		return now
