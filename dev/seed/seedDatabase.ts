@@ -31,6 +31,8 @@ export async function seedDatabase(stack: Stack): Promise<void> {
       return;
     }
     const getAccount = await seedAccounts(stack);
+    // A code sign-in to an unverified account would clear the printed test password.
+    await database.query('UPDATE users SET email_verified_at = now()');
     await runServerCommand(stack, 'grant-curator', getTestEmail('curator'));
     await seedCollections(getAccount);
     await seedPosts(database, getAccount);
