@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"peaberry/api"
 	"peaberry/internal/apitest"
@@ -84,6 +85,19 @@ func TestDeleteCommentRemovesItFromTheThreadAndTheCount(t *testing.T) {
 			assert.Zero(t, commenter.ReadPost(t, post.ID).CommentCount)
 		})
 	}
+}
+
+func TestDeleteCommentErasesItsText(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author := server.CreateTestUser(t)
+	comment := author.AddComment(t, author.CreateDiscussionPost(t).ID)
+
+	apitest.RequireNoContent(t, apitest.Must(author.DeleteCommentWithResponse(t.Context(), comment.ID)))
+
+	var storedTexts []string
+	require.NoError(t, server.DB.Table("comments").Pluck("text", &storedTexts).Error)
+	assert.Equal(t, []string{""}, storedTexts)
 }
 
 func TestDeleteCommentRefusesAnyOtherUser(t *testing.T) {
