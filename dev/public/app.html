@@ -19,7 +19,14 @@
       #splash {
         position: fixed;
         inset: 0;
+        display: grid;
+        place-items: center;
         background: #a8322d;
+      }
+      #splash::after {
+        content: 'Loading. The first build takes a minute or two.';
+        color: #fff;
+        font: 14px sans-serif;
       }
       /* Phones draw neither scrollbars nor a focus ring around text fields. */
       * {
