@@ -3,13 +3,13 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '../theme/useColors';
 
-const variants = {
+const VARIANTS = {
   input: { className: 'font-sans-medium text-input', maxScale: 1.6 },
   figure: { className: 'font-serif-bold text-figure-input', maxScale: 1.3 },
 };
 
 interface BareTextInputProps extends TextInputProps {
-  variant?: keyof typeof variants;
+  variant?: keyof typeof VARIANTS;
   ref?: Ref<TextInput>;
 }
 
@@ -24,9 +24,9 @@ export function BareTextInput({
     <TextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={variants[variant].maxScale}
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-      className={clsx('min-w-0 p-0 text-text outline-none', variants[variant].className, className)}
+      className={clsx('min-w-0 p-0 text-text outline-none', VARIANTS[variant].className, className)}
       {...inputProps}
     />
   );

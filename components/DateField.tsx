@@ -15,7 +15,6 @@ interface DateFieldProps extends FieldProps {
   onClear?: () => void;
   /** `datetime` adds a second field for the time of day. */
   mode?: 'date' | 'datetime';
-  minimumDate?: Date;
   maximumDate?: Date;
 }
 
@@ -24,7 +23,6 @@ export function DateField({
   onChange,
   onClear,
   mode = 'date',
-  minimumDate,
   maximumDate,
   trailing,
   className,
@@ -66,7 +64,6 @@ export function DateField({
         <DateTimePicker
           {...picker}
           title={fieldProps.label}
-          minimumDate={minimumDate}
           maximumDate={maximumDate}
           onConfirm={date => {
             setPicker(null);

@@ -13,7 +13,7 @@ import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type NoticeVariant = 'warning' | 'error' | 'success' | 'neutral';
 
-const variants: Record<NoticeVariant, { className: string; tone: ColorName; icon: LucideIcon }> = {
+const VARIANTS: Record<NoticeVariant, { className: string; tone: ColorName; icon: LucideIcon }> = {
   warning: { className: 'bg-warning-muted', tone: 'warning', icon: CircleAlert },
   error: { className: 'bg-accent-muted', tone: 'accent', icon: CircleAlert },
   success: { className: 'bg-success-muted', tone: 'success', icon: CircleCheck },
@@ -31,13 +31,13 @@ interface NoticeProps {
 
 export function Notice({
   variant = 'warning',
-  icon = variants[variant].icon,
+  icon = VARIANTS[variant].icon,
   title,
   message,
   action,
   className,
 }: NoticeProps): ReactElement {
-  const { tone } = variants[variant];
+  const { tone } = VARIANTS[variant];
   const needsResponse = variant === 'error' || action !== undefined;
   useVoiceOverAnnouncement(needsResponse ? [title, message].filter(Boolean).join('. ') : null);
 
@@ -45,7 +45,7 @@ export function Notice({
     <View
       className={clsx(
         'flex-row items-center gap-2.5 rounded-field px-3.5',
-        variants[variant].className,
+        VARIANTS[variant].className,
         className,
       )}
     >

@@ -5,7 +5,7 @@ import type { ColorName } from '../theme/colors';
 import { useColors } from '../theme/useColors';
 
 // Large styles grow less with the system text size, as the platforms' own titles do.
-const variants = {
+const VARIANTS = {
   timer: { className: 'font-serif-bold text-timer', maxScale: 1.1 },
   display: { className: 'font-serif-bold text-display', maxScale: 1.3 },
   figure: { className: 'font-serif-bold text-figure', maxScale: 1.3 },
@@ -28,7 +28,7 @@ const variants = {
 const NATURAL_LINE_HEIGHT_STYLE = { lineHeight: undefined };
 
 interface TypographyProps extends TextProps {
-  variant?: keyof typeof variants;
+  variant?: keyof typeof VARIANTS;
   tone?: ColorName;
 }
 
@@ -42,13 +42,13 @@ export function Typography({
   const colors = useColors();
   return (
     <Text
-      className={clsx(variants[variant].className, className)}
+      className={clsx(VARIANTS[variant].className, className)}
       style={[
         { color: colors[tone] },
         textProps.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT_STYLE,
         style,
       ]}
-      maxFontSizeMultiplier={variants[variant].maxScale}
+      maxFontSizeMultiplier={VARIANTS[variant].maxScale}
       {...textProps}
     />
   );

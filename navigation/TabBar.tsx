@@ -19,7 +19,7 @@ import { shadows } from '../theme/layout';
 
 const MIN_BOTTOM_MARGIN = 16;
 
-const routeIcons: Partial<Record<string, LucideIcon>> = {
+const ROUTE_ICONS: Partial<Record<string, LucideIcon>> = {
   Logbook: NotebookText,
   Feed: Newspaper,
   Discover: Compass,
@@ -52,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           {state.routes.map((route, index) => {
             const isSelected = index === state.index;
             const tone = isSelected ? 'onAccent' : 'textMuted';
-            const icon = routeIcons[route.name];
+            const icon = ROUTE_ICONS[route.name];
             return (
               <Touchable
                 key={route.key}

@@ -6,7 +6,6 @@ export interface DateTimePickerProps {
   /** The initial selection. */
   value: Date;
   title: string;
-  minimumDate?: Date;
   maximumDate?: Date;
   onConfirm: (value: Date) => void;
   onCancel: () => void;

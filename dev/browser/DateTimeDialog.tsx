@@ -12,17 +12,12 @@ export function DateTimeDialog({
   mode,
   value,
   title,
-  minimumDate,
   maximumDate,
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactElement {
   const inputFormat = INPUT_FORMATS[mode];
   const [text, setText] = useState(format(value, inputFormat));
-
-  function formatLimit(limit: Date | undefined): string | undefined {
-    return mode === 'date' && limit ? format(limit, inputFormat) : undefined;
-  }
 
   function handleSubmit(event: FormEvent): void {
     event.preventDefault();
@@ -40,8 +35,7 @@ export function DateTimeDialog({
             data-testid="date-time-picker"
             type={mode}
             value={text}
-            min={formatLimit(minimumDate)}
-            max={formatLimit(maximumDate)}
+            max={mode === 'date' && maximumDate ? format(maximumDate, inputFormat) : undefined}
             onChange={event => setText(event.target.value)}
             required
           />

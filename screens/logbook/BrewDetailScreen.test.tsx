@@ -12,8 +12,6 @@ function renderDetail(brew: BrewRecord, options: RenderAppOptions = {}) {
   });
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 test('changes since the previous brew are listed', async () => {
   const brew = buildBrew({ tempC: 94 });
   const previousBrew = buildBrew({ tempC: 92, brewedAt: '2026-03-09T08:00:00.000Z' });

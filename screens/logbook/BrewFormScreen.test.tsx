@@ -1,57 +1,19 @@
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createTestApi } from '../../dev/api/createTestApi';
-import { buildBag, buildBrew } from '../../dev/testing/builders';
+import {
+  chooseTarrazu,
+  fillField,
+  gujiBrew,
+  renderForm,
+  restartInForm,
+  saveBrew,
+  tarrazu,
+} from '../../dev/testing/brewFormSteps';
+import { buildBrew } from '../../dev/testing/builders';
+import { getButton } from '../../dev/testing/buttons';
 import { buildCoffee } from '../../dev/testing/catalogBuilders';
 import { buildPost } from '../../dev/testing/postBuilders';
-import { renderApp, type RenderAppOptions, type RenderedApp } from '../../dev/testing/renderApp';
-import type { BrewFormParams } from '../../navigation/types';
-import { selectBags, selectBrews } from '../../store/records/selectors';
-
-const guji = buildBag();
-const tarrazu = buildBag({ id: 'tarrazu', roasterName: 'Field & Kiln', beanName: 'Tarrazú' });
-const gujiBrew = buildBrew({ grind: '24', timeSec: 185, rating: 4, notes: 'Sweet' });
-const tarrazuBrew = buildBrew({
-  bagId: tarrazu.id,
-  grind: '12',
-  doseG: 15,
-  brewedAt: '2026-03-09T08:00:00.000Z',
-});
-
-function renderForm(params?: BrewFormParams, options: RenderAppOptions = {}) {
-  return renderApp({
-    bags: [guji, tarrazu],
-    brews: [gujiBrew, tarrazuBrew],
-    route: { name: 'BrewForm', params },
-    ...options,
-  });
-}
-
-async function restartInForm({ api, platform }: RenderedApp, params?: BrewFormParams) {
-  await screen.unmountAsync();
-  return renderApp({ api, platform, route: { name: 'BrewForm', params } });
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
-function fillField(label: string, text: string) {
-  return fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
-async function chooseTarrazu({ user }: RenderedApp) {
-  await user.press(getButton(/Change coffee/));
-  await user.press(within(screen.getByTestId('coffee-picker')).getByText('Tarrazú'));
-  await screen.findByRole('button', { name: 'Change coffee: Tarrazú' });
-}
-
-/** Returns the latest brew after saving. */
-async function saveBrew({ user, store }: RenderedApp) {
-  await user.press(getButton(/^Save brew/));
-  return selectBrews(store.getState())[0];
-}
-
-beforeEach(() => jest.useFakeTimers());
+import { selectBags } from '../../store/records/selectors';
 
 describe('defaults', () => {
   test("choosing a bag fills that bag's last recipe", async () => {
@@ -263,57 +225,6 @@ describe('visibility', () => {
     expect(
       screen.getByText(/Everyone can see the coffee.*Notes and photos stay private/),
     ).toBeOnTheScreen();
-  });
-});
-
-describe('drafts', () => {
-  test('typed text survives a restart', async () => {
-    const app = await renderForm({ bagId: tarrazu.id });
-    await fillField('Notes', 'Half a thought');
-
-    await restartInForm(app);
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half a thought');
-  });
-
-  test('a restored invalid value disables Save', async () => {
-    const app = await renderForm();
-    await fillField('Dose', '0');
-
-    await restartInForm(app);
-
-    expect(getButton('Save brew')).toBeDisabled();
-  });
-
-  test("another bag's draft is offered, not applied", async () => {
-    const app = await renderForm({ bagId: tarrazu.id });
-    await fillField('Notes', 'Half a thought');
-
-    await restartInForm(app, { bagId: guji.id });
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
-    expect(getButton('Resume')).toBeOnTheScreen();
-  });
-
-  test('saving removes the draft', async () => {
-    const app = await renderForm();
-    await fillField('Notes', 'Saved');
-    await saveBrew(app);
-
-    await restartInForm(app);
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
-  });
-
-  test('Start over removes the draft', async () => {
-    const firstRun = await renderForm();
-    await fillField('Notes', 'Half a thought');
-    const secondRun = await restartInForm(firstRun);
-
-    await secondRun.user.press(getButton('Start over'));
-    await restartInForm(secondRun);
-
-    expect(screen.queryByText('We kept your draft.')).not.toBeOnTheScreen();
   });
 });
 
