@@ -14,7 +14,7 @@ interface HeroTitleProps {
   className?: string;
 }
 
-/** The name of a coffee, roaster or collection, in the largest text style that fits it. */
+/** The main heading of a screen, in the largest text style that fits it. */
 export function HeroTitle({ title, tone, className }: HeroTitleProps): ReactElement {
   const fitsDisplayStyle =
     !useIsNarrowWindow() &&

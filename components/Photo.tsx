@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,6 @@ interface PhotoProps {
   label: string;
   /** Opens the full-screen viewer on press. */
   expandable?: boolean;
-  contentFit?: ImageContentFit;
   /** Must set the size, so that loading the photo does not shift the layout. */
   className: string;
 }
@@ -26,7 +25,6 @@ export function Photo({
   uri,
   label,
   expandable = false,
-  contentFit,
   className,
 }: PhotoProps): ReactElement {
   const source = useImageSource(mediaKey, uri);
@@ -40,7 +38,6 @@ export function Photo({
       <Icon icon={ImageIcon} size={24} tone="textMuted" />
       <Image
         source={source}
-        contentFit={contentFit}
         recyclingKey={source?.uri}
         transition={durationsMs.short}
         style={StyleSheet.absoluteFill}

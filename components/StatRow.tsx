@@ -23,16 +23,17 @@ interface StatRowProps {
   stats: readonly Stat[];
 }
 
+/** A value too long for a column, such as a described grind, takes a line of its own. */
 export function StatRow({ stats }: StatRowProps): ReactElement {
   return (
-    <View className="flex-row items-end gap-1">
+    <View className="flex-row flex-wrap items-end gap-x-1 gap-y-3">
       {stats.map(({ label, value, unit, tone }) => (
         <View
           key={label}
           accessible
           className={clsx(
             'items-center',
-            countWideCharacters(value) > MAX_HEADING_LENGTH ? 'flex-[2]' : 'flex-1',
+            countWideCharacters(value) > MAX_HEADING_LENGTH ? 'w-full' : 'flex-1',
           )}
         >
           <View className="max-w-full flex-row flex-wrap items-baseline justify-center gap-x-0.5">

@@ -12,7 +12,7 @@ interface SyncBadgeProps {
 export function SyncBadge({ record }: SyncBadgeProps): ReactElement | null {
   const isNarrow = useIsNarrowWindow();
   if (getRejection(record) !== null) {
-    return <Badge variant="accent" icon={isNarrow ? undefined : CircleAlert} label="rejected" />;
+    return <Badge variant="accent" icon={isNarrow ? undefined : CircleAlert} label="needs a fix" />;
   }
   if (isPending(record)) {
     return <Badge variant="warning" icon={isNarrow ? undefined : CloudOff} label="pending" />;

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { HeroTitle } from '../../components/HeroTitle';
 import { Typography } from '../../components/Typography';
 
 interface FormIntroProps {
@@ -13,9 +14,7 @@ interface FormIntroProps {
 export function FormIntro({ title, className, children }: FormIntroProps): ReactElement {
   return (
     <View className={clsx('gap-2 pb-3 pt-1', className)}>
-      <Typography role="heading" variant="display">
-        {title}
-      </Typography>
+      <HeroTitle title={title} />
       <Typography tone="textMuted">{children}</Typography>
     </View>
   );

@@ -257,12 +257,12 @@ describe('sync states', () => {
     await waitFor(() => expect(screen.queryByText('pending')).not.toBeOnTheScreen());
   });
 
-  test('a refused brew is marked as rejected', async () => {
+  test('a refused brew is marked as needing a fix', async () => {
     const rejection = { code: 'validation_failed' as const, fields: [] };
 
     await renderApp({ brews: [buildBrew({ syncState: 'local', rejection })] });
 
-    expect(screen.getByTestId('brew-row')).toHaveTextContent(/rejected/);
+    expect(screen.getByTestId('brew-row')).toHaveTextContent(/needs a fix/);
   });
 
   test('a brew made private offline is reported as still public', async () => {

@@ -51,6 +51,16 @@ test('a failed brew list does not look empty', async () => {
   expect(await screen.findByText('Something went wrong')).toBeVisible();
 });
 
+test("a failed load of the user's own profile still shows their name", async () => {
+  const api = createProfileApi();
+  api.failRequests('GET /users/:id');
+
+  await renderApp({ api, route: ownRoute });
+
+  expect(await screen.findByText('Something went wrong')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Robin Vale' })).toBeVisible();
+});
+
 test('a user can be blocked from their profile', async () => {
   const { user, api } = await renderApp({ api: createProfileApi(), route });
   await user.press(await screen.findByRole('button', { name: 'Block Kettle Club' }));

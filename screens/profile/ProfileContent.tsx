@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { PagedListFooter } from '../../components/PagedListFooter';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
+import { useSession } from '../../hooks/useSession';
 import { useUserPosts } from '../../hooks/useUserPosts';
 import { useUserBrews, useUserProfile } from '../../hooks/useUserProfile';
 import type { PublicBrew } from '../../services/api/generated';
@@ -13,6 +14,7 @@ import { QueryErrorView } from '../QueryErrorView';
 import { StaleDataNotice } from '../StaleDataNotice';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { ProfileHeader } from './ProfileHeader';
+import { ProfileIdentity } from './ProfileIdentity';
 import { ProfileListFallback, type ProfileSegment } from './ProfileListFallback';
 import { ProfileSkeleton } from './ProfileSkeleton';
 import { PublicBrewSheet } from './PublicBrewSheet';
@@ -39,6 +41,7 @@ interface ProfileContentProps {
 }
 
 export function ProfileContent({ userId, isOwnProfile }: ProfileContentProps): ReactElement {
+  const { user } = useSession();
   const profile = useUserProfile(userId);
   const brews = useUserBrews(userId);
   const posts = useUserPosts(userId);
@@ -70,9 +73,16 @@ export function ProfileContent({ userId, isOwnProfile }: ProfileContentProps): R
     );
   }
 
+  if (profile.data === undefined && profile.error) {
+    return (
+      <ScrollView contentContainerStyle={{ ...contentStyle, flexGrow: 1 }}>
+        {isOwnProfile && user && <ProfileIdentity user={user} />}
+        <QueryErrorView error={profile.error} onRetry={refetchProfile} />
+      </ScrollView>
+    );
+  }
   if (profile.data === undefined) {
-    const { error } = profile;
-    return error ? <QueryErrorView error={error} onRetry={refetchProfile} /> : <ProfileSkeleton />;
+    return <ProfileSkeleton />;
   }
   const list = segment === 'brews' ? brews : posts;
   return (

@@ -1,13 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { StatRow } from '../../components/StatRow';
 import { Typography } from '../../components/Typography';
 import { formatInteger } from '../../domain/numbers';
 import type { UserProfile } from '../../services/api/generated';
+import { ProfileIdentity } from './ProfileIdentity';
 
 interface ProfileHeaderProps {
   profile: UserProfile;
@@ -17,15 +17,7 @@ interface ProfileHeaderProps {
 export function ProfileHeader({ profile, isOwnProfile }: ProfileHeaderProps): ReactElement {
   return (
     <View className="gap-3">
-      <View className="mb-1 flex-row items-center gap-4">
-        <Avatar name={profile.displayName} avatarKey={profile.avatarKey} size={76} />
-        <View className="flex-1">
-          <Typography role="heading" variant="title">
-            {profile.displayName}
-          </Typography>
-          <Typography tone="textMuted">@{profile.handle}</Typography>
-        </View>
-      </View>
+      <ProfileIdentity user={profile} />
       <Card>
         <StatRow
           stats={[

@@ -29,13 +29,14 @@ function hasSmallTarget(control: Element): boolean {
   return Math.min(width, height) <= MIN_TARGET_SIZE - ROUNDING_TOLERANCE;
 }
 
-function isInHorizontalList(element: Element | null): boolean {
+/** True inside a horizontal list or a swiped row, whose content may leave the screen. */
+function movesHorizontally(element: Element | null): boolean {
   if (element === null) {
     return false;
   }
-  return (
-    getComputedStyle(element).overflowX === 'auto' || isInHorizontalList(element.parentElement)
-  );
+  const { overflowX, transform } = getComputedStyle(element);
+  const translateX = new DOMMatrix(transform).m41;
+  return overflowX === 'auto' || translateX !== 0 || movesHorizontally(element.parentElement);
 }
 
 function exceedsHorizontally(element: Element, container: Element): boolean {
@@ -45,11 +46,11 @@ function exceedsHorizontally(element: Element, container: Element): boolean {
 }
 
 function overflowsScreen(element: Element): boolean {
-  return exceedsHorizontally(element, document.body) && !isInHorizontalList(element);
+  return exceedsHorizontally(element, document.body) && !movesHorizontally(element);
 }
 
 function overflowsParent(text: Element): boolean {
-  return exceedsHorizontally(text, text.parentElement ?? text) && !isInHorizontalList(text);
+  return exceedsHorizontally(text, text.parentElement ?? text) && !movesHorizontally(text);
 }
 
 /** Lists the small targets, unnamed controls and horizontal overflow of the current screen. */

@@ -5,7 +5,7 @@ import type { DeviceSettings } from '../../browser/deviceSettings';
 export const STALLED_STATUS = 299;
 
 /** Lets the screenshot runner relaunch the app without loading its bundle again. */
-export interface SceneHost {
+interface SceneHost {
   stopApp: () => void;
   /** Resets the simulated phone to `settings` and starts a new store. */
   startStore: (settings: Partial<DeviceSettings>) => Promise<void>;

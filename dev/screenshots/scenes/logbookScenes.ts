@@ -42,7 +42,7 @@ const rejectBrews: Responder = route => {
 };
 
 const rejection = { responses: { [SYNC_PATH]: rejectBrews } };
-const saveBrew = [pressControl('New brew'), pressControl('Save brew'), waitForText('rejected')];
+const saveBrew = [pressControl('New brew'), pressControl('Save brew'), waitForText('needs a fix')];
 const quickLog = pressControl('Quick Log');
 const insights = { route: buildRoute('Insights') };
 const showAllTime = pressControl('All time', 'tab');
