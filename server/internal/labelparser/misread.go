@@ -21,7 +21,7 @@ const (
 	minClearLengthForOneEdit = 8
 	minLengthForTwoEdits     = 9
 
-	minLogoWordSimilarity = 0.62
+	minFrequentWordSimilarity = 0.62
 )
 
 var (
@@ -40,7 +40,7 @@ func findMisreadTerms(words tokenList, lineConfidence float64) []term {
 		return nil
 	}
 	for _, logoWord := range logoWords {
-		if !isLegible && len(words) == 1 && computeSimilarity(folded, logoWord) >= minLogoWordSimilarity {
+		if !isLegible && len(words) == 1 && computeSimilarity(folded, logoWord) >= minFrequentWordSimilarity {
 			return findTerms(logoWord)
 		}
 	}

@@ -125,6 +125,7 @@ func isDetail(t *token) bool {
 	return isBoilerplate(t) || t.hasCategory(categoryCountry) || (t.hasCategory(categoryProcess) && !t.hasCategory(categoryFlavor))
 }
 
+// canBeName is false for what is never offered as a name, such as a date or the value of "Altitude".
 func canBeName(p phrase) bool {
 	length := len(p.tokens.joinFolded())
 	if length < 2 || length > maxPhraseLength || len(p.tokens) > maxPhraseTokenCount {

@@ -35,6 +35,7 @@ func TestExtractRoastDate(t *testing.T) {
 		"beside a best-before date":       {[]string{"Best before 20/05/2026", "Roasted on 20/02/2026"}, "2026-02-20"},
 		"beside a harvest date":           {[]string{"Harvest: 20/11/2025", "Roasted: 20/02/2026"}, "2026-02-20"},
 		"only a best-before date":         {[]string{"Best before", "20/05/2026"}, ""},
+		"joined to a best-before key":     {[]string{"BEST BEFORE20/05/2026"}, ""},
 		"today":                           {[]string{"Roasted 15/06/2026"}, "2026-06-15"},
 		"today in a later time zone":      {[]string{"Roasted 16/06/2026"}, "2026-06-16"},
 		"in the future":                   {[]string{"Roasted 20/07/2026"}, ""},

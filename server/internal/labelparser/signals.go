@@ -1,7 +1,7 @@
 package labelparser
 
 // signal is one measurable property of a phrase, from 0 to 1, with its weight in log-odds for
-// each of the two names. The weights were fitted to labelled photos; see docs/scanning.md.
+// each of the two names. The weights were fitted to model-labelled photos; see docs/scanning.md.
 type signal struct {
 	measure        func(phrase, *nameContext) float64
 	roasterWeight  float64
@@ -20,17 +20,22 @@ const (
 	knownBeanNameWeight = 6.0
 )
 
+// signals lists each measure with its weight for the roaster and its weight for the bean name.
 var signals = []signal{
-	// Typography and position.
+	// Size.
 	{measureSize, 3.4, 6.7},
 	{measureOutsize, 2.9, -0.1},
 	{measureSubtitle, -2.1, -1.3},
 	{measureCountryHeadline, 0, 3.3},
+
+	// Position and legibility.
 	{measureIsolation, 2.1, -1},
 	{measureTopPosition, 2.5, -0.1},
 	{measureBottomPosition, 1.1, -0.9},
 	{measureIllegibility, -2.2, -3.7},
 	{measureTilt, -0.1, -1.8},
+
+	// Extent: whether the phrase is too little or too much of a name.
 	{measureIncompleteBlock, -2, -2.1},
 	{measureIncompleteRow, -1.9, -1.5},
 	{measureListPosition, -1.2, -2.2},
@@ -40,14 +45,18 @@ var signals = []signal{
 	{measureSeparateNames, -1.1, -1},
 	{measureRowGap, -1.1, -0.6},
 
-	// The surrounding text.
+	// Suffix words and taglines around the phrase.
 	{measureAdjacentRoasterWord, 4.1, -2.8},
 	{measureAdjacentCompanyWord, 3.2, -1.8},
 	{measureAdjacentTagline, 1.7, -0.2},
+
+	// Distance to the origin and the other details.
 	{measureAdjacentOrigin, -1, 0.8},
 	{measureNearbyCountry, -0.1, 0.6},
 	{measureCountryBesideName, 0, -1.6},
 	{measureNearbyDetails, -1.5, 1.8},
+
+	// Repetition, also in a web address.
 	{measureWebAddressMatch, 4.7, -3},
 	{measureRedundantWebAddress, -4.5, 0},
 	{measureMisreadCopy, -2.2, -2.2},
@@ -89,4 +98,15 @@ var signals = []signal{
 	{measureNumericShare, -2.8, -3},
 	{measureShortness, -1.8, -2.9},
 	{measureWordiness, -2, -1},
+}
+
+func toUnit(isPresent bool) float64 {
+	if isPresent {
+		return 1
+	}
+	return 0
+}
+
+func clampUnit(value float64) float64 {
+	return min(max(value, 0), 1)
 }

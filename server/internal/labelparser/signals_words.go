@@ -79,7 +79,7 @@ func measureBrandStyle(p phrase, _ *nameContext) float64 {
 // measureMisreadBoilerplate is 1 for a lone word that resembles one printed on most bags, such as "Natur".
 func measureMisreadBoilerplate(p phrase, _ *nameContext) float64 {
 	return toUnit(len(p.tokens) == 1 && p.tokens.hasUnknownWord() && slices.ContainsFunc(boilerplateWords, func(word string) bool {
-		return computeSimilarity(p.tokens[0].folded, foldText(word)) >= minLogoWordSimilarity
+		return computeSimilarity(p.tokens[0].folded, foldText(word)) >= minFrequentWordSimilarity
 	}))
 }
 

@@ -13,11 +13,15 @@ const (
 	maxJoinedWordLength = 40
 )
 
-var wordPattern = regexp.MustCompile(`[\p{L}\p{N}]+(?:['’][\p{L}\p{N}]+)*|&`)
+var (
+	// joinedNumberPattern finds the space that OCR dropped in "BEFORE20/05".
+	joinedNumberPattern = regexp.MustCompile(`(\p{L}{3})(\d{2,4}[-./])`)
+	wordPattern         = regexp.MustCompile(`[\p{L}\p{N}]+(?:['’][\p{L}\p{N}]+)*|&`)
+)
 
 // tokenize splits a line into tokens and attaches the vocabulary terms that they spell.
 func tokenize(line Line) tokenList {
-	words := splitWords(line.Text)
+	words := splitWords(joinedNumberPattern.ReplaceAllString(line.Text, "$1 $2"))
 	var tokens tokenList
 	for len(words) > 0 {
 		next, wordCount := matchLongestTerm(words, line.Confidence)

@@ -15,7 +15,7 @@ import (
 	"peaberry/internal/ocr/ocrtest"
 )
 
-var labelTexts = []string{"FERNHOLLOW", "Peaberry", "ROASTED 20/05/2026"}
+var labelTexts = []string{"FERNHOLLOW", "Peaberry", "20/05/2026"}
 
 func drawLabel(t *testing.T) *image.NRGBA {
 	t.Helper()

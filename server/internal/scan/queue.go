@@ -1,7 +1,6 @@
 package scan
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"sync/atomic"
@@ -15,9 +14,10 @@ const (
 	// maxScansPerWorker counts the running scan and the waiting ones, each of which holds its upload in memory.
 	maxScansPerWorker = 12
 	// maxQueueWait leaves a scan enough of scanTimeout to finish.
-	maxQueueWait     = 10 * time.Second
-	maxEstimatedWait = 6 * time.Second
-	busyRetryAfter   = 5 * time.Second
+	maxQueueWait        = 10 * time.Second
+	maxEstimatedWait    = 6 * time.Second
+	initialScanDuration = time.Second
+	busyRetryAfter      = 5 * time.Second
 )
 
 // queue bounds the scans that run and the scans that wait.
@@ -29,7 +29,9 @@ type queue struct {
 }
 
 func newQueue(workerCount int) *queue {
-	return &queue{admitted: make(chan struct{}, workerCount*maxScansPerWorker), running: make(chan struct{}, workerCount)}
+	q := &queue{admitted: make(chan struct{}, workerCount*maxScansPerWorker), running: make(chan struct{}, workerCount)}
+	q.recentScanDuration.Store(int64(initialScanDuration))
+	return q
 }
 
 // acquireWorker waits for a free worker, in arrival order. It returns a recognizer_busy error
@@ -64,7 +66,7 @@ func (q *queue) acquireWorker(ctx context.Context) (release func(), err error) {
 
 func (q *queue) recordScanDuration(duration time.Duration) {
 	const smoothingFactor = 4
-	average := cmp.Or(q.recentScanDuration.Load(), int64(duration))
+	average := q.recentScanDuration.Load()
 	q.recentScanDuration.Store(average + (int64(duration)-average)/smoothingFactor)
 }
 

@@ -72,7 +72,8 @@ func TestSlowQueueRefusesAScanWithoutWaiting(t *testing.T) {
 	t.Parallel()
 	synctest.Test(t, func(t *testing.T) {
 		q, releaseWorker := createQueueWithBusyWorker(t)
-		time.AfterFunc(maxEstimatedWait+time.Second, releaseWorker)
+		<-time.After(time.Minute) // Advances the fake clock.
+		releaseWorker()
 		_, err := q.acquireWorker(t.Context())
 		require.NoError(t, err)
 		startTime := time.Now()

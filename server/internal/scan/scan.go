@@ -26,6 +26,8 @@ import (
 const (
 	scanTimeout      = 15 * time.Second
 	maxBarcodeLength = 200
+	// maxWorkerCount bounds memory on a large machine: each worker holds the buffers of a detection pass.
+	maxWorkerCount = 2
 )
 
 // LineReader recognizes the text of a photo. ocr.Engine implements it.
@@ -43,7 +45,7 @@ type Service struct {
 
 // NewService returns a Service that stores photos in mediaService and reads them with reader.
 func NewService(db *gorm.DB, mediaService *media.Service, reader LineReader) *Service {
-	workerCount := max(1, runtime.GOMAXPROCS(0)/2/ocr.ThreadsPerImage)
+	workerCount := min(max(runtime.GOMAXPROCS(0)/2/ocr.ThreadsPerImage, 1), maxWorkerCount)
 	return &Service{db: db, media: mediaService, reader: reader, queue: newQueue(workerCount)}
 }
 
