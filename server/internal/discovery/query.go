@@ -9,8 +9,10 @@ import (
 
 const (
 	minQueryCharacters = 2
-	// A word tolerates one edit from minTypoLetters on. The two maximums bound the size of the
-	// regular expressions that one request can make PostgreSQL compile.
+	// maxWordLetters keeps a word within PostgreSQL's size limit for a term.
+	maxWordLetters = 100
+	// A word tolerates one edit from minTypoLetters on. The two maximums bound the number of terms
+	// that one request looks up.
 	minTypoLetters = 5
 	maxTypoLetters = 20
 	maxTypoWords   = 6
@@ -21,30 +23,31 @@ var genericWords = []string{
 	"and", "cafe", "co", "coffee", "coffees", "company", "roaster", "roasters", "roastery", "roasting", "the",
 }
 
-// searchPatterns holds two lists of PostgreSQL regular expressions, each with one per query word.
-type searchPatterns struct {
-	// A prefix pattern matches text with a word that starts with the query word.
-	prefix []string
-	// A tolerant pattern also matches text with a word that is one edit away.
-	tolerant []string
-}
-
-// parseQuery returns patterns for the significant words of query, or none if it is too short.
-// text.SearchKey leaves only letters, digits and spaces, so no word needs escaping.
-func parseQuery(query string) searchPatterns {
-	var patterns searchPatterns
-	if text.Length(query) < minQueryCharacters {
-		return patterns
+// parseQuery returns a PostgreSQL tsquery for each group of results, best group first: the texts in
+// which every query word starts a word, then those that need an edit. A query that is too short has none.
+//
+// The terms are those that the SQL function build_search_terms indexes. text.SearchKey leaves only
+// letters, digits and spaces, so no word needs escaping.
+func parseQuery(query string) []string {
+	words := removeGenericWords(strings.Fields(text.SearchKey(query)))
+	if text.Length(query) < minQueryCharacters || len(words) == 0 {
+		return nil
 	}
-	for i, word := range removeGenericWords(strings.Fields(text.SearchKey(query))) {
-		pattern := "(^| )" + word
-		patterns.prefix = append(patterns.prefix, pattern)
-		if letters := []rune(word); i < maxTypoWords && len(letters) >= minTypoLetters && len(letters) <= maxTypoLetters {
-			pattern += "|(^| )(" + strings.Join(listEditPatterns(letters), "|") + ")( |$)"
+	var prefixTerms, tolerantTerms []string
+	for i, word := range words {
+		letters := []rune(word)
+		term := "'" + string(letters[:min(len(letters), maxWordLetters)]) + "':*"
+		prefixTerms = append(prefixTerms, term)
+		if i < maxTypoWords && len(letters) >= minTypoLetters && len(letters) <= maxTypoLetters {
+			term = "(" + term + " | '" + strings.Join(listEditTerms(letters), "' | '") + "')"
 		}
-		patterns.tolerant = append(patterns.tolerant, pattern)
+		tolerantTerms = append(tolerantTerms, term)
 	}
-	return patterns
+	prefixQuery, tolerantQuery := strings.Join(prefixTerms, " & "), strings.Join(tolerantTerms, " & ")
+	if prefixQuery == tolerantQuery {
+		return []string{prefixQuery}
+	}
+	return []string{prefixQuery, tolerantQuery + " & !(" + prefixQuery + ")"}
 }
 
 // removeGenericWords returns words without the generic ones, unless nothing else remains.
@@ -58,20 +61,24 @@ func removeGenericWords(words []string) []string {
 	return significantWords
 }
 
-// listEditPatterns returns a pattern for each way to insert, replace or delete one letter, or to
-// swap two adjacent ones.
-func listEditPatterns(letters []rune) []string {
-	const anyLetter = "[^ ]"
-	patterns := []string{string(letters) + anyLetter}
+// listEditTerms returns a term for each word that is one edit away from letters: a masked term for
+// an inserted or replaced letter, and the word itself for a deleted letter or two swapped ones.
+func listEditTerms(letters []rune) []string {
+	terms := []string{buildMaskedTerm(string(letters), "")}
 	for i, letter := range letters {
 		before, after := string(letters[:i]), letters[i+1:]
-		patterns = append(patterns,
-			before+anyLetter+string(letter)+string(after),
-			before+anyLetter+"?"+string(after),
+		terms = append(terms,
+			buildMaskedTerm(before, string(letters[i:])),
+			buildMaskedTerm(before, string(after)),
+			before+string(after),
 		)
 		if len(after) > 0 {
-			patterns = append(patterns, before+string(after[0])+string(letter)+string(after[1:]))
+			terms = append(terms, before+string(after[0])+string(letter)+string(after[1:]))
 		}
 	}
-	return patterns
+	return terms
+}
+
+func buildMaskedTerm(before, after string) string {
+	return "~" + before + "_" + after
 }

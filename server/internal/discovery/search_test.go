@@ -16,7 +16,7 @@ func TestSearchMatchesRoasterNames(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	owner, viewer := server.CreateTestUser(t), server.CreateTestUser(t)
-	for _, name := range []string{"Ridge Roasters", "Ridgeline Coffee Roasters", "Bridge", "Café Négro", "100% Kona", "Tidewater", "丸山珈琲"} {
+	for _, name := range []string{"Ridge Roasters", "Ridgeline Coffee Roasters", "Bridge", "Café Négro", "100% Kona", "Tidewater", "丸山珈琲", "Кофейня"} {
 		owner.LogPublicBrew(t, name, "House Blend")
 	}
 	testCases := []struct {
@@ -34,6 +34,12 @@ func TestSearchMatchesRoasterNames(t *testing.T) {
 		{"missing letter", "idewater", []string{"Tidewater"}},
 		{"extra letter", "tidewaters", []string{"Tidewater"}},
 		{"swapped letters", "tiedwater", []string{"Tidewater"}},
+		{"replaced last letter", "tidewatex", []string{"Tidewater"}},
+		{"missing inner letter", "tidwater", []string{"Tidewater"}},
+		{"extra letter in a word of four", "konna", []string{"100% Kona"}},
+		{"typo beside a prefix", "konna 10", []string{"100% Kona"}},
+		{"typo in a prefix", "tidewo", nil},
+		{"typo in a non-Latin script", "кофейна", []string{"Кофейня"}},
 		{"two typos", "tydewoter", nil},
 		{"typo in under five letters", "kuna", nil},
 		{"generic words are ignored", "tidewater coffee roasters", []string{"Tidewater"}},
@@ -41,11 +47,12 @@ func TestSearchMatchesRoasterNames(t *testing.T) {
 		{"only generic words", "coffee roasters", []string{"Ridgeline Coffee Roasters"}},
 		{"non-Latin script", "丸山", []string{"丸山珈琲"}},
 		{"LIKE wildcards", "%_", nil},
-		{"regular expression syntax", `.*(\`, nil},
+		{"tsquery syntax", `!(tide:* | \`, []string{"Tidewater"}},
 		{"quotes", `"' OR 1=1`, nil},
 		{"emoji", "☕️🫘", nil},
 		{"percent sign in a name", "100%", []string{"100% Kona"}},
 		{"one word of 200 letters", strings.Repeat("ab", 100), nil},
+		{"one word that normalizes to 3,600 bytes", strings.Repeat("㌖", 200), nil},
 		{"many long words", strings.Repeat("abcdefghijklmnopqrs ", 10), nil},
 	}
 	for _, testCase := range testCases {
@@ -110,6 +117,21 @@ func TestSearchAppliesTheDiscoveryFilterBeforeItsLimit(t *testing.T) {
 
 	assert.Len(t, results.Coffees, 1)
 	assert.Equal(t, 1, results.Roasters[0].CoffeeCount)
+}
+
+func TestTypoMatchesFillTheResultsUpToTheLimit(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner := server.CreateTestUser(t)
+	owner.LogPublicBrew(t, "Ridge", "Lot with the longest name")
+	for i := range 20 {
+		owner.LogPublicBrew(t, "Bridge", fmt.Sprint("Lot ", i))
+	}
+
+	coffees := server.CreateTestUser(t).Search(t, "ridge").Coffees
+
+	require.Len(t, coffees, 20)
+	assert.Equal(t, "Ridge", coffees[0].RoasterName)
 }
 
 func TestSearchWithoutMatchesReturnsTrendingCoffees(t *testing.T) {
