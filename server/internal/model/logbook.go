@@ -41,7 +41,7 @@ type Coffee struct {
 	CreatedAt     time.Time
 }
 
-// Bag is one user's private record of a coffee.
+// Bag holds a coffee as its owner entered it. No other user can read it.
 type Bag struct {
 	UserID            uuid.UUID `gorm:"primaryKey"`
 	ID                uuid.UUID `gorm:"primaryKey"`

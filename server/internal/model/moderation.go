@@ -26,7 +26,7 @@ type Report struct {
 	CreatedAt  time.Time
 }
 
-// Block hides two users' posts, comments and profiles from each other.
+// Block makes two users and their content invisible to one another.
 type Block struct {
 	BlockerID uuid.UUID `gorm:"primaryKey"`
 	BlockedID uuid.UUID `gorm:"primaryKey"`
