@@ -41,7 +41,7 @@ export function CommentBar({ postId, inputRef, onSent }: CommentBarProps): React
         <CharacterCounter text={text} maxLength={MAX_COMMENT_LENGTH} />
       )}
       <View className="flex-row items-end gap-2">
-        <View className="flex-1 rounded-hero border border-border bg-surface">
+        <View className="flex-1 overflow-hidden rounded-hero border border-border bg-surface">
           <BareTextInput
             ref={inputRef}
             aria-label="Comment"
