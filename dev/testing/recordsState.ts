@@ -32,7 +32,7 @@ export function getBrew(state: RecordsState): BrewRecord {
 }
 
 export function getBatch({ bags, brews, tombstones }: RecordsState): SyncBatch {
-  const isLocal = (row: { syncState: string }) => row.syncState === 'local';
+  const isLocal = (row: { syncState: string }): boolean => row.syncState === 'local';
   return {
     bags: Object.values(bags.entities).filter(isLocal),
     brews: Object.values(brews.entities).filter(isLocal),
