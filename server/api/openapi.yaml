@@ -3,9 +3,9 @@ info:
   title: Peaberry API
   version: 1.0.0
   description: |
-    Every operation needs a session unless it declares `security: []`. A resource that the viewer
-    may not read responds with the same 404 as an unknown id. Text limits count Unicode code points
-    after trimming, so handlers check them, not the schemas. Lists are never null.
+    Every operation needs a session unless it declares `security: []`. Unreadable and nonexistent
+    resources get an identical 404. Handlers, not schemas, check text lengths, in code points of the
+    trimmed text. Lists are never null.
 security:
   - bearerAuth: []
 
@@ -805,7 +805,7 @@ components:
       properties:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message:
-          description: Technical text for developers. The app maps `code` to its own text.
+          description: Technical text for developers, never shown to users.
           type: string
         fields: { type: array, items: { $ref: '#/components/schemas/FieldError' } }
 
@@ -1052,7 +1052,7 @@ components:
         deletedBrewIds: { type: array, items: { type: string, format: uuid } }
 
     SyncResponse:
-      description: Holds the pulled page plus the stored record or tombstone of every pushed id.
+      description: The pulled page, and the current state of each record that the request pushed.
       type: object
       required:
         [cursor, hasMore, latestVersion, bags, brews, deletedBagIds, deletedBrewIds, rejections]
@@ -1127,12 +1127,12 @@ components:
         photoKey: { type: string, nullable: true }
         visibility:
           description: >-
-            Sent only for a new brew or when the user changed it. A new brew without it takes the
+            Omitted from an edit that leaves it unchanged. A new brew without it takes the
             user's default.
           type: string
 
     Bag:
-      description: One user's private record of a coffee.
+      description: A coffee as its owner entered it. No one else can read it.
       type: object
       required:
         [

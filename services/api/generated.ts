@@ -520,7 +520,7 @@ export type FieldError = {
 };
 export type ErrorBody = {
   code: ErrorCode;
-  /** Technical text for developers. The app maps `code` to its own text. */
+  /** Technical text for developers, never shown to users. */
   message: string;
   fields?: FieldError[];
 };
@@ -758,7 +758,7 @@ export type BrewWrite = {
   tags?: string[];
   notes?: string | null;
   photoKey?: string | null;
-  /** Sent only for a new brew or when the user changed it. A new brew without it takes the user's default. */
+  /** Omitted from an edit that leaves it unchanged. A new brew without it takes the user's default. */
   visibility?: string;
 };
 export type SyncRequest = {
