@@ -74,6 +74,25 @@ func (e *Engine) Close() error {
 // most of the text is upright, also when photo is tilted, sideways or upside down.
 func (e *Engine) ReadLines(ctx context.Context, photo image.Image) ([]Line, error) {
 	source := convertToRGBA(photo)
+	lines, err := e.detectAndRecognize(ctx, source)
+	if err != nil {
+		return nil, err
+	}
+	// Detection misses much of the large type unless it is upright, so a turned photo is read again.
+	if upright, isTurned := turnUpright(source, findDominantAngle(lines)); isTurned {
+		source = convertToRGBA(upright)
+		if lines, err = e.detectAndRecognize(ctx, source); err != nil {
+			return nil, err
+		}
+	}
+	lines, err = e.retryUncertainLines(ctx, source, lines)
+	if err != nil {
+		return nil, fmt.Errorf("recognize uncertain text again: %w", err)
+	}
+	return rotateUpright(slices.DeleteFunc(lines, func(line Line) bool { return line.Confidence < minLineConfidence })), nil
+}
+
+func (e *Engine) detectAndRecognize(ctx context.Context, source *image.RGBA) ([]Line, error) {
 	boxes, err := e.detectBoxes(ctx, source)
 	if err != nil {
 		return nil, fmt.Errorf("detect text: %w", err)
@@ -82,11 +101,7 @@ func (e *Engine) ReadLines(ctx context.Context, photo image.Image) ([]Line, erro
 	if err != nil {
 		return nil, fmt.Errorf("recognize text: %w", err)
 	}
-	lines, err = e.retryUncertainLines(ctx, source, lines)
-	if err != nil {
-		return nil, fmt.Errorf("recognize uncertain text again: %w", err)
-	}
-	return rotateUpright(slices.DeleteFunc(lines, func(line Line) bool { return line.Confidence < minLineConfidence })), nil
+	return lines, nil
 }
 
 func convertToRGBA(photo image.Image) *image.RGBA {

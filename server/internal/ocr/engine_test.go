@@ -53,10 +53,10 @@ func TestReadLinesReturnsTheTextInReadingOrderAtAnyRotation(t *testing.T) {
 func TestBoxHeightsAreProportionalToTheTypeSize(t *testing.T) {
 	t.Parallel()
 
-	lines := readLines(t, drawLabel(t))
+	lines := readLines(t, ocrtest.DrawLabel(t, ocrtest.TextLine{Text: "KARIMU", FontSizePx: 90}, ocrtest.TextLine{Text: "KARIMU", FontSizePx: 30}))
 
-	require.Len(t, lines, 3)
-	assert.InEpsilon(t, 3, lines[0].Box.Height/lines[2].Box.Height, 0.15)
+	require.Len(t, lines, 2)
+	assert.InEpsilon(t, 3, lines[0].Box.Height/lines[1].Box.Height, 0.15)
 }
 
 func TestReadLinesReadsASidePanelAcrossTheMainText(t *testing.T) {

@@ -4,8 +4,11 @@ import (
 	"cmp"
 	"context"
 	"image"
+	"image/color"
 	"math"
 	"slices"
+
+	"github.com/disintegration/imaging"
 )
 
 const (
@@ -107,6 +110,15 @@ func sumScores(lines []Line) float64 {
 		sum += scoreLine(line)
 	}
 	return sum
+}
+
+// turnUpright undoes the multiple of 90° that is closest to textAngle, unless that is 0.
+func turnUpright(source *image.RGBA, textAngle float64) (upright image.Image, isTurned bool) {
+	quarterTurnCount := math.Round(textAngle / (math.Pi / 2))
+	if quarterTurnCount == 0 {
+		return source, false
+	}
+	return imaging.Rotate(source, 90*quarterTurnCount, color.Black), true
 }
 
 // rotateUpright rotates all boxes so that the dominant angle becomes 0, and sorts lines from top to bottom.
