@@ -15,11 +15,13 @@ import (
 	"peaberry/internal/config"
 )
 
+const email = "maya@example.com"
+
 func getReadinessStatus(t *testing.T, server *apitest.Server) int {
 	return apitest.Must(server.Guest.GetReadinessWithResponse(t.Context())).StatusCode()
 }
 
-func requestCode(t *testing.T, server *apitest.Server, email string) *api.RequestCodeResponse {
+func requestCode(t *testing.T, server *apitest.Server) *api.RequestCodeResponse {
 	return apitest.Must(server.Guest.RequestCodeWithResponse(t.Context(), api.CodeRequest{Email: email}))
 }
 
@@ -110,12 +112,12 @@ func TestCodeMailResumesAfterRedisOutage(t *testing.T) {
 	server := apitest.NewServer(t, proxy.InterceptRedis, mailbox.Configure)
 	server.RunCleanup(t)
 	proxy.Cut()
-	apitest.AssertErrorCode(t, api.ErrorCodeServiceUnavailable, requestCode(t, server, "maya@example.com").JSONDefault)
+	apitest.AssertErrorCode(t, api.ErrorCodeServiceUnavailable, requestCode(t, server).JSONDefault)
 
 	proxy.Restore()
 
-	apitest.RequireNoContent(t, requestCode(t, server, "maya@example.com"))
-	assert.Len(t, mailbox.ReceiveCode(t, "maya@example.com"), 6)
+	apitest.RequireNoContent(t, requestCode(t, server))
+	assert.Len(t, mailbox.ReceiveCode(t, email), 6)
 }
 
 func TestRefusedCodeMailIsRetried(t *testing.T) {
@@ -124,14 +126,14 @@ func TestRefusedCodeMailIsRetried(t *testing.T) {
 	server := apitest.NewServer(t, mailbox.Configure)
 	server.StartWorker(t)
 	mailbox.RefusalStatus.Store(451)
-	requestCode(t, server, "maya@example.com")
+	requestCode(t, server)
 	server.Log.WaitForText(t, "SMTP status 451")
 
 	mailbox.RefusalStatus.Store(0)
 
-	verification := api.CodeVerification{Email: "maya@example.com", Code: mailbox.ReceiveCode(t, "maya@example.com")}
+	verification := api.CodeVerification{Email: email, Code: mailbox.ReceiveCode(t, email)}
 	assert.Equal(t, http.StatusOK, apitest.Must(server.Guest.VerifyCodeWithResponse(t.Context(), verification)).StatusCode())
-	assert.NotContains(t, server.Log.String(), "maya@example.com")
+	assert.NotContains(t, server.Log.String(), email)
 }
 
 func TestCodeMailToRejectedRecipientIsNotRetried(t *testing.T) {
@@ -141,7 +143,7 @@ func TestCodeMailToRejectedRecipientIsNotRetried(t *testing.T) {
 	server.StartWorker(t)
 	mailbox.RefusalStatus.Store(550)
 
-	requestCode(t, server, "maya@example.com")
+	requestCode(t, server)
 	server.Log.WaitForText(t, "Retry exhausted")
 
 	assert.Equal(t, 1, strings.Count(server.Log.String(), "SMTP status 550"))
