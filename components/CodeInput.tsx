@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { normalizeOneTimeCode, ONE_TIME_CODE_LENGTH } from '../domain/account';
+import { normalizeOneTimeCode, ONE_TIME_CODE_LENGTH } from '../domain/account/account';
 import { Typography } from './Typography';
 
 interface CodeInputProps {

@@ -1,7 +1,7 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatDate, formatTimeOfDay } from '../domain/dates';
+import { formatDate, formatTimeOfDay } from '../domain/values/dates';
 import type { DateTimePickerProps } from '../platform/dateTimePicker';
 import { usePlatform } from '../platform/PlatformProvider';
 import type { FieldProps } from './FieldFrame';

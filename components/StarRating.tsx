@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatAverageRating } from '../domain/coffeeFormat';
+import { formatAverageRating } from '../domain/discover/coffeeFormat';
 import { STAR_POSITIONS, StarGlyph } from './StarGlyph';
 import { Typography } from './Typography';
 

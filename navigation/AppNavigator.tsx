@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/account/useSession';
 import { usePlatform } from '../platform/PlatformProvider';
 import { useColors, useIsDark } from '../theme/useColors';
 import { newPasswordRoutes, profileSetupRoutes, signedOutRoutes } from './authRoutes';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { MediaSourceContext } from '../components/MediaSourceContext';
-import { useMediaSourceResolver } from '../hooks/useMediaSourceResolver';
+import { useMediaSourceResolver } from '../hooks/api/useMediaSourceResolver';
 
 interface MediaSourceProviderProps {
   children: ReactNode;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { NavigationBar } from '../components/NavigationBar';
 import { Screen } from '../components/Screen';
-import type { RemoteData } from '../hooks/remoteData';
+import type { RemoteData } from '../hooks/api/remoteData';
 import { QueryErrorView } from './QueryErrorView';
 
 interface QueryFallbackScreenProps {

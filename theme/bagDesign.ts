@@ -1,4 +1,4 @@
-import type { CoffeeNames } from '../domain/bag';
+import type { CoffeeNames } from '../domain/bag/bag';
 
 export interface BagPalette {
   base: string;

@@ -1,11 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { METHOD_LABELS } from '../../domain/brew';
-import { formatDay } from '../../domain/dates';
-import { formatFullRecipe } from '../../domain/recipeFormat';
+import { METHOD_LABELS } from '../../domain/brew/brew';
+import { formatFullRecipe } from '../../domain/brew/recipeFormat';
 import type { BrewRecord } from '../../domain/records';
-import { joinDetails } from '../../domain/text';
+import { formatDay } from '../../domain/values/dates';
+import { joinDetails } from '../../domain/values/text';
 import { StarRating } from '../StarRating';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';

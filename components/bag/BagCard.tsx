@@ -1,11 +1,11 @@
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { isBagOpen } from '../../domain/bag';
-import type { BagSummary } from '../../domain/bagInventory';
-import { formatDate } from '../../domain/dates';
-import { formatRoastAge } from '../../domain/roastAge';
-import { formatCount } from '../../domain/text';
+import { isBagOpen } from '../../domain/bag/bag';
+import type { BagSummary } from '../../domain/bag/bagInventory';
+import { formatRoastAge } from '../../domain/bag/roastAge';
+import { formatDate } from '../../domain/values/dates';
+import { formatCount } from '../../domain/values/text';
 import { useIsNarrowWindow } from '../../theme/useWindowSize';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';

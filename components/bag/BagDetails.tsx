@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { PROCESS_LABELS, ROAST_LEVEL_LABELS } from '../../domain/bag';
-import { formatDate } from '../../domain/dates';
-import { formatGrams } from '../../domain/recipeFormat';
+import { PROCESS_LABELS, ROAST_LEVEL_LABELS } from '../../domain/bag/bag';
+import { formatGrams } from '../../domain/brew/recipeFormat';
 import { hasPhoto, type BagRecord } from '../../domain/records';
+import { formatDate } from '../../domain/values/dates';
 import { RecordPhoto } from '../brew/RecordPhoto';
 import { Card } from '../Card';
 import { Typography } from '../Typography';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { isBagOpen } from '../../domain/bag';
-import type { BagSummary } from '../../domain/bagInventory';
-import { formatInteger } from '../../domain/numbers';
-import { splitQuantity } from '../../domain/recipeFormat';
-import { getRoastAgeDays } from '../../domain/roastAge';
-import { formatCount } from '../../domain/text';
+import { isBagOpen } from '../../domain/bag/bag';
+import type { BagSummary } from '../../domain/bag/bagInventory';
+import { getRoastAgeDays } from '../../domain/bag/roastAge';
+import { splitQuantity } from '../../domain/brew/recipeFormat';
+import { formatInteger } from '../../domain/values/numbers';
+import { formatCount } from '../../domain/values/text';
 import { BottomSheet } from '../BottomSheet';
 import { Card } from '../Card';
 import { Divider } from '../Divider';

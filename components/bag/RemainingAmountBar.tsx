@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CoffeeNames } from '../../domain/bag';
-import { formatRemainingWeight, type RemainingAmount } from '../../domain/bagInventory';
-import { formatCount } from '../../domain/text';
+import type { CoffeeNames } from '../../domain/bag/bag';
+import { formatRemainingWeight, type RemainingAmount } from '../../domain/bag/bagInventory';
+import { formatCount } from '../../domain/values/text';
 import { getBagDesign } from '../../theme/bagDesign';
 import { useIsDark } from '../../theme/useColors';
 import { ProgressBar } from '../ProgressBar';

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { weightCorrectionSchema } from '../../domain/bagInventory';
-import { formatDecimal } from '../../domain/numbers';
+import { weightCorrectionSchema } from '../../domain/bag/bagInventory';
+import { formatDecimal } from '../../domain/values/numbers';
 import { Button } from '../Button';
 import { FormTextField } from '../FormTextField';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { BrewChange } from '../../domain/brewChanges';
+import type { BrewChange } from '../../domain/brew/brewChanges';
 import { Badge } from '../Badge';
 import { Typography } from '../Typography';
 

@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { METHOD_LABELS } from '../../domain/brew';
-import { listDistinctCoffees, type BrewFilter } from '../../domain/logbookSearch';
+import { METHOD_LABELS } from '../../domain/brew/brew';
+import { listDistinctCoffees, type BrewFilter } from '../../domain/logbook/logbookSearch';
 import type { BagRecord } from '../../domain/records';
 import type { BrewMethod } from '../../services/api/generated';
 import { Chip } from '../Chip';

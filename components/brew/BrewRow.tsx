@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type PressableProps } from 'react-native';
-import type { CoffeeNames } from '../../domain/bag';
-import { formatBrewSummary } from '../../domain/recipeFormat';
+import type { CoffeeNames } from '../../domain/bag/bag';
+import { formatBrewSummary } from '../../domain/brew/recipeFormat';
 import type { BrewRecord } from '../../domain/records';
 import type { PublicBrew } from '../../services/api/generated';
 import { useIsNarrowWindow } from '../../theme/useWindowSize';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { getWaterLabel, type BrewParameters } from '../../domain/brew';
-import { formatRatio } from '../../domain/ratio';
+import { getWaterLabel, type BrewParameters } from '../../domain/brew/brew';
+import { formatRatio } from '../../domain/brew/ratio';
 import {
   formatBrewTime,
   formatGrams,
   formatTemperature,
   splitQuantity,
-} from '../../domain/recipeFormat';
+} from '../../domain/brew/recipeFormat';
 import type { ColorName } from '../../theme/colors';
 import { Card } from '../Card';
 import { Divider } from '../Divider';

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { BagRecord } from '../../domain/records';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/values/text';
 import { HeroTitle } from '../HeroTitle';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { clampToRange } from '../../domain/limits';
-import type { QuickLogPage, QuickLogTemplate } from '../../domain/quickLog';
+import type { QuickLogPage, QuickLogTemplate } from '../../domain/logbook/quickLog';
 import { SCREEN_GUTTER } from '../../theme/layout';
 import { Touchable } from '../Touchable';
 import { QuickLogCard } from './QuickLogCard';

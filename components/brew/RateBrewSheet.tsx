@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { CoffeeNames } from '../../domain/bag';
-import { formatBrewSummary } from '../../domain/recipeFormat';
+import type { CoffeeNames } from '../../domain/bag/bag';
+import { formatBrewSummary } from '../../domain/brew/recipeFormat';
 import type { BrewRecord } from '../../domain/records';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';

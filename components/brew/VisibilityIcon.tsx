@@ -1,7 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { VISIBILITY_LABELS } from '../../domain/brew';
+import { VISIBILITY_LABELS } from '../../domain/brew/brew';
 import type { Visibility } from '../../services/api/generated';
 import { Icon } from '../Icon';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
-import type { CoffeeNames } from '../../domain/bag';
+import type { CoffeeNames } from '../../domain/bag/bag';
 import { getBagDesign } from '../../theme/bagDesign';
 import { BAG_HEIGHT, BAG_WIDTH, BagShape } from './BagShape';
 

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
-import type { CoffeeNames } from '../../domain/bag';
+import type { CoffeeNames } from '../../domain/bag/bag';
 import { bagPalettes, getBagDesign, type BagDesign } from '../../theme/bagDesign';
 import { useIsShortWindow } from '../../theme/useWindowSize';
 import { BagShape } from './BagShape';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { CoffeeNames } from '../../domain/bag';
+import type { CoffeeNames } from '../../domain/bag/bag';
 import { HeroHeader } from '../HeroHeader';
 import { BagArtwork } from './BagArtwork';
 import { useCoffeeTint } from './useCoffeeTint';

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
-import type { CoffeeNames } from '../../domain/bag';
-import { attachUnits } from '../../domain/text';
+import type { CoffeeNames } from '../../domain/bag/bag';
+import { attachUnits } from '../../domain/values/text';
 import { useIsNarrowWindow } from '../../theme/useWindowSize';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CoffeeNames } from '../../domain/bag';
+import type { CoffeeNames } from '../../domain/bag/bag';
 import { BagArtwork } from './BagArtwork';
 import { useCoffeeTint } from './useCoffeeTint';
 

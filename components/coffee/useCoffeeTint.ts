@@ -1,4 +1,4 @@
-import type { CoffeeNames } from '../../domain/bag';
+import type { CoffeeNames } from '../../domain/bag/bag';
 import { getCoffeeTint } from '../../theme/bagDesign';
 import { useIsDark } from '../../theme/useColors';
 

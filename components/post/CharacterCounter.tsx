@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { formatInteger } from '../../domain/numbers';
-import { countCodePoints } from '../../domain/text';
+import { formatInteger } from '../../domain/values/numbers';
+import { countCodePoints } from '../../domain/values/text';
 import { Typography } from '../Typography';
 
 interface CharacterCounterProps {

@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/values/text';
 import type { Comment } from '../../services/api/generated';
 import { Avatar } from '../Avatar';
 import { Icon } from '../Icon';

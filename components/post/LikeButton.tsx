@@ -6,8 +6,8 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { formatInteger } from '../../domain/numbers';
-import { formatCount } from '../../domain/text';
+import { formatInteger } from '../../domain/values/numbers';
+import { formatCount } from '../../domain/values/text';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { durationsMs } from '../../theme/motion';
 import { Icon } from '../Icon';

@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/values/text';
 import { shadows } from '../../theme/layout';
 import { durationsMs } from '../../theme/motion';
 import { Icon } from '../Icon';

@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatSharedRecipe } from '../../domain/recipeFormat';
-import { joinDetails } from '../../domain/text';
+import { formatSharedRecipe } from '../../domain/brew/recipeFormat';
+import { joinDetails } from '../../domain/values/text';
 import type { Coffee, PublicBrew } from '../../services/api/generated';
 import { Card } from '../Card';
 import { CoffeeTile } from '../coffee/CoffeeTile';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { POST_TYPE_LABELS } from '../../domain/post';
+import { POST_TYPE_LABELS } from '../../domain/feed/post';
 import type { PostType } from '../../services/api/generated';
 import { Badge } from '../Badge';
 import { Card } from '../Card';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { countCodePoints } from '../../domain/text';
+import { countCodePoints } from '../../domain/values/text';
 import type { Post } from '../../services/api/generated';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { REPORT_REASON_LABELS, REPORT_REASONS } from '../../domain/post';
+import { REPORT_REASON_LABELS, REPORT_REASONS } from '../../domain/feed/post';
 import type { ReportReason } from '../../services/api/generated';
 import { ActionSheet } from '../ActionSheet';
 

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-import { formatRelativeTime } from '../../domain/relativeTime';
+import { formatRelativeTime } from '../../domain/values/relativeTime';
 
 /** Returns the age of `timestamp` as text, updated every minute. */
 export function useRelativeTime(timestamp: string): string {

@@ -1,5 +1,5 @@
 import { strToU8 } from 'fflate';
-import { parseJson } from '../../domain/json';
+import { parseJson } from '../../domain/values/json';
 import { UploadError } from '../../platform/uploader';
 import type { TestPlatform } from '../testing/createTestPlatform';
 import type { ApiResponse, InMemoryApi } from './inMemoryApi';

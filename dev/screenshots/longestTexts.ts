@@ -1,5 +1,6 @@
-import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/account';
-import { MAX_TITLE_LENGTH } from '../../domain/collectionForm';
+import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/account/account';
+import { MAX_TITLE_LENGTH } from '../../domain/discover/collectionForm';
+import { MAX_POST_LENGTH } from '../../domain/feed/post';
 import {
   MAX_GRIND_LENGTH,
   MAX_NAME_LENGTH,
@@ -8,7 +9,6 @@ import {
   MAX_TAG_LENGTH,
   TIME_RANGE_SEC,
 } from '../../domain/limits';
-import { MAX_POST_LENGTH } from '../../domain/post';
 
 const FILLER = ' Huehuetenango Cooperative Reserve Double Fermented Microlot';
 

@@ -1,5 +1,5 @@
 import { strToU8 } from 'fflate';
-import type { JsonObject } from '../../domain/json';
+import type { JsonObject } from '../../domain/values/json';
 
 /** 2024-01-20T08:00:00Z */
 const RECORD_TIME_SEC = 1_705_737_600;

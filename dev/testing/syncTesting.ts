@@ -1,4 +1,4 @@
-import { isJsonObject } from '../../domain/json';
+import { isJsonObject } from '../../domain/values/json';
 import type { SyncRequest } from '../../services/api/generated';
 import { selectPendingCount } from '../../store/sync/statusSelectors';
 import type { AppStore } from '../../store/types';

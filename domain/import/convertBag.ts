@@ -1,4 +1,4 @@
-import { PROCESSES, ROAST_LEVELS } from '../bag';
+import { PROCESSES, ROAST_LEVELS } from '../bag/bag';
 import {
   BAG_WEIGHT_RANGE_G,
   MAX_BARCODE_LENGTH,

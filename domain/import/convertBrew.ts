@@ -1,4 +1,5 @@
-import { BREW_METHODS, getWaterLabel } from '../brew';
+import { BREW_METHODS, getWaterLabel } from '../brew/brew';
+import { deduplicateTags } from '../brew/tags';
 import {
   clampToRange,
   DOSE_RANGE_G,
@@ -12,9 +13,8 @@ import {
   TIME_RANGE_SEC,
   WATER_RANGE_G,
 } from '../limits';
-import { splitNames } from '../names';
 import type { BrewFields } from '../records';
-import { deduplicateTags } from '../tags';
+import { splitNames } from '../values/names';
 import { FieldReader } from './fieldReader';
 import type { Converted, SourceBrew } from './types';
 import {

@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { parseJson } from '../json';
+import { parseJson } from '../values/json';
 import { ImportError } from './importError';
 
 const PREFIX_LENGTH_BYTES = 64;

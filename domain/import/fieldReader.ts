@@ -1,4 +1,4 @@
-import { formatInteger } from '../numbers';
+import { formatInteger } from '../values/numbers';
 import type { Adjustment, AdjustmentKind } from './types';
 import { exceedsLength, readText } from './values';
 

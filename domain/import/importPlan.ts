@@ -1,5 +1,5 @@
-import { deduplicateBy } from '../deduplicateBy';
 import type { BagFields, BrewFields } from '../records';
+import { deduplicateBy } from '../values/deduplicateBy';
 import { convertBag } from './convertBag';
 import { convertBrew, type BrewContext } from './convertBrew';
 import { ImportError } from './importError';

@@ -1,7 +1,7 @@
 import { validate as isUuid } from 'uuid';
-import type { JsonObject } from '../json';
 import { RATING_RANGE } from '../limits';
 import type { RecordKind } from '../records';
+import type { JsonObject } from '../values/json';
 import { ImportError } from './importError';
 import type { SourceLogbook } from './types';
 import { deriveRecordId, readNumber, readObjects, readText } from './values';

@@ -2,12 +2,12 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 import { v5 as deriveUuid } from 'uuid';
-import { toCalendarDate } from '../dates';
-import { isJsonObject, type JsonObject } from '../json';
 import { isInRange, type NumberRange } from '../limits';
-import { isAmbiguousDecimal, parseDecimal } from '../numbers';
 import type { RecordKind } from '../records';
-import { countCodePoints } from '../text';
+import { toCalendarDate } from '../values/dates';
+import { isJsonObject, type JsonObject } from '../values/json';
+import { isAmbiguousDecimal, parseDecimal } from '../values/numbers';
+import { countCodePoints } from '../values/text';
 
 /** Inside the years that the server accepts, in every time zone. */
 const YEAR_RANGE: NumberRange = { min: 1901, max: 9998 };

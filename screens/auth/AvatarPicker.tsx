@@ -5,7 +5,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { usePhotoChooser } from '../../components/usePhotoChooser';
-import type { AvatarSelection } from '../../hooks/useAvatarSelection';
+import type { AvatarSelection } from '../../hooks/account/useAvatarSelection';
 
 interface AvatarPickerProps {
   name: string;

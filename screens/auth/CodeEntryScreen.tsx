@@ -9,12 +9,12 @@ import { FieldError } from '../../components/FieldError';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
-import { ONE_TIME_CODE_LENGTH, oneTimeCodeSchema } from '../../domain/account';
-import { useAuthentication } from '../../hooks/useAuthentication';
+import { ONE_TIME_CODE_LENGTH, oneTimeCodeSchema } from '../../domain/account/account';
+import { useAuthentication } from '../../hooks/account/useAuthentication';
 import type { ScreenProps } from '../../navigation/types';
+import { SubmitError } from '../SubmitError';
+import { useFormSubmit } from '../useFormSubmit';
 import { ResendCodeButton } from './ResendCodeButton';
-import { SubmitError } from './SubmitError';
-import { useFormSubmit } from './useFormSubmit';
 
 export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>): ReactElement {
   const { email, purpose } = route.params;

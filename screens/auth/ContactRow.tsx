@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
 import { useToast } from '../../components/ToastContext';
-import { useContactEmail } from '../../hooks/useContactEmail';
+import { useContactEmail } from '../../hooks/account/useContactEmail';
 
 export function ContactRow(): ReactElement {
   const { data, error, retry } = useContactEmail();

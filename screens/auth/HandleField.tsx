@@ -4,8 +4,11 @@ import { useWatch, type Control } from 'react-hook-form';
 import { FormTextField } from '../../components/FormTextField';
 import { Icon } from '../../components/Icon';
 import { Spinner } from '../../components/Spinner';
-import type { ProfileValues } from '../../domain/account';
-import { useHandleAvailability, type HandleAvailability } from '../../hooks/useHandleAvailability';
+import type { ProfileValues } from '../../domain/account/account';
+import {
+  useHandleAvailability,
+  type HandleAvailability,
+} from '../../hooks/account/useHandleAvailability';
 import { getErrorCodeText } from '../../services/api/errorText';
 
 const AVAILABILITY_INDICATORS: Partial<Record<HandleAvailability, ReactNode>> = {

@@ -10,12 +10,12 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
 import { useToast } from '../../components/ToastContext';
-import { newPasswordSchema } from '../../domain/account';
-import { useAccountUpdates } from '../../hooks/useAccountUpdates';
-import { useSession } from '../../hooks/useSession';
+import { newPasswordSchema } from '../../domain/account/account';
+import { useAccountUpdates } from '../../hooks/account/useAccountUpdates';
+import { useSession } from '../../hooks/account/useSession';
+import { SubmitError } from '../SubmitError';
+import { useFormSubmit } from '../useFormSubmit';
 import { newPasswordInputProps } from './inputPresets';
-import { SubmitError } from './SubmitError';
-import { useFormSubmit } from './useFormSubmit';
 
 export function NewPasswordScreen(): ReactElement {
   const { user, skipNewPassword, signOut } = useSession();

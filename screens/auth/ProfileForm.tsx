@@ -4,15 +4,15 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { DraftNotice } from '../../components/DraftNotice';
 import { FormTextField } from '../../components/FormTextField';
-import { profileDraftSchema, profileSchema } from '../../domain/account';
-import { useAccountUpdates } from '../../hooks/useAccountUpdates';
-import { useAvatarSelection } from '../../hooks/useAvatarSelection';
-import { useDraftForm } from '../../hooks/useDraftForm';
-import { useSession } from '../../hooks/useSession';
+import { profileDraftSchema, profileSchema } from '../../domain/account/account';
+import { useAccountUpdates } from '../../hooks/account/useAccountUpdates';
+import { useAvatarSelection } from '../../hooks/account/useAvatarSelection';
+import { useSession } from '../../hooks/account/useSession';
+import { useDraftForm } from '../../hooks/draft/useDraftForm';
+import { SubmitError } from '../SubmitError';
+import { useFormSubmit } from '../useFormSubmit';
 import { AvatarPicker } from './AvatarPicker';
 import { HandleField } from './HandleField';
-import { SubmitError } from './SubmitError';
-import { useFormSubmit } from './useFormSubmit';
 
 interface ProfileFormProps {
   submitLabel: string;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { FooterPrompt } from './FooterPrompt';
 import { FormIntro } from './FormIntro';

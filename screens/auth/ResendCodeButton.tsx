@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { TextButton } from '../../components/TextButton';
 import { useToast } from '../../components/ToastContext';
-import { useCodeRequest } from '../../hooks/useCodeRequest';
+import { useCodeRequest } from '../../hooks/account/useCodeRequest';
 import { useCountdown } from '../../hooks/useCountdown';
-import { SubmitError } from './SubmitError';
+import { SubmitError } from '../SubmitError';
 
 const RESEND_DELAY_SEC = 30;
 

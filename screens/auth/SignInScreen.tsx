@@ -6,17 +6,17 @@ import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
-import { credentialsSchema, emailSchema } from '../../domain/account';
-import { useAuthentication } from '../../hooks/useAuthentication';
-import { useCodeRequest } from '../../hooks/useCodeRequest';
-import { useSession } from '../../hooks/useSession';
+import { credentialsSchema, emailSchema } from '../../domain/account/account';
+import { useAuthentication } from '../../hooks/account/useAuthentication';
+import { useCodeRequest } from '../../hooks/account/useCodeRequest';
+import { useSession } from '../../hooks/account/useSession';
 import type { ScreenProps, StackParamList } from '../../navigation/types';
 import { useColors } from '../../theme/useColors';
+import { SubmitError } from '../SubmitError';
+import { useFormSubmit } from '../useFormSubmit';
 import { BrandHeader } from './BrandHeader';
 import { FooterPrompt } from './FooterPrompt';
 import { currentPasswordInputProps, emailInputProps } from './inputPresets';
-import { SubmitError } from './SubmitError';
-import { useFormSubmit } from './useFormSubmit';
 
 type CodePurpose = StackParamList['CodeEntry']['purpose'];
 

@@ -10,14 +10,14 @@ import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
-import { credentialsSchema } from '../../domain/account';
-import { useAuthentication } from '../../hooks/useAuthentication';
+import { credentialsSchema } from '../../domain/account/account';
+import { useAuthentication } from '../../hooks/account/useAuthentication';
 import type { ScreenProps } from '../../navigation/types';
+import { SubmitError } from '../SubmitError';
+import { useFormSubmit } from '../useFormSubmit';
 import { FooterPrompt } from './FooterPrompt';
 import { FormIntro } from './FormIntro';
 import { emailInputProps, newPasswordInputProps } from './inputPresets';
-import { SubmitError } from './SubmitError';
-import { useFormSubmit } from './useFormSubmit';
 
 const FEATURES = [
   { icon: ScanLine, title: 'Scan a bag', subtitle: 'We read the label for you' },

@@ -1,5 +1,5 @@
 import type { TextFieldProps } from '../../components/TextField';
-import { MIN_PASSWORD_LENGTH } from '../../domain/account';
+import { MIN_PASSWORD_LENGTH } from '../../domain/account/account';
 
 export const emailInputProps = {
   label: 'E-mail',

@@ -7,8 +7,12 @@ import { CoffeeRow } from '../../components/coffee/CoffeeRow';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { SectionTitle } from '../../components/SectionTitle';
-import type { CollectionCoffee } from '../../domain/collectionForm';
-import { isSearchQuery, useDiscoveryLists, useDiscoverySearch } from '../../hooks/useDiscovery';
+import type { CollectionCoffee } from '../../domain/discover/collectionForm';
+import {
+  isSearchQuery,
+  useDiscoveryLists,
+  useDiscoverySearch,
+} from '../../hooks/discover/useDiscovery';
 import { QueryErrorView } from '../QueryErrorView';
 
 const SUGGESTION_COUNT = 5;

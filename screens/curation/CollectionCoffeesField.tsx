@@ -16,8 +16,8 @@ import {
   MAX_COLLECTION_COFFEE_COUNT,
   type CollectionCoffee,
   type CollectionFormValues,
-} from '../../domain/collectionForm';
-import { formatCount } from '../../domain/text';
+} from '../../domain/discover/collectionForm';
+import { formatCount } from '../../domain/values/text';
 import { CoffeeSearchResults } from './CoffeeSearchResults';
 
 interface CollectionCoffeesFieldProps {

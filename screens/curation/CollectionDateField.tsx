@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { DateField } from '../../components/DateField';
-import type { CollectionFormValues } from '../../domain/collectionForm';
-import { parseCalendarDate, toCalendarDate } from '../../domain/dates';
+import type { CollectionFormValues } from '../../domain/discover/collectionForm';
+import { parseCalendarDate, toCalendarDate } from '../../domain/values/dates';
 
 interface CollectionDateFieldProps {
   control: Control<CollectionFormValues>;

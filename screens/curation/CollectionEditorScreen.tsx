@@ -3,7 +3,7 @@ import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { ErrorView } from '../../components/ErrorView';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
-import { useCuratedCollections } from '../../hooks/useCuratedCollections';
+import { useCuratedCollections } from '../../hooks/curation/useCuratedCollections';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryErrorView } from '../QueryErrorView';
 import { useCloseScreen } from '../useCloseScreen';

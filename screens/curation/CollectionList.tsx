@@ -7,9 +7,9 @@ import { Card } from '../../components/Card';
 import { BagFan } from '../../components/coffee/BagFan';
 import { EmptyView } from '../../components/EmptyView';
 import { Typography } from '../../components/Typography';
-import { formatCollectionDates } from '../../domain/coffeeFormat';
-import { getCollectionPhase, type CollectionPhase } from '../../domain/collectionForm';
-import { formatCount } from '../../domain/text';
+import { formatCollectionDates } from '../../domain/discover/coffeeFormat';
+import { getCollectionPhase, type CollectionPhase } from '../../domain/discover/collectionForm';
+import { formatCount } from '../../domain/values/text';
 import { useToday } from '../../hooks/useToday';
 import type { Collection } from '../../services/api/generated';
 

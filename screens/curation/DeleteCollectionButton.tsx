@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
-import { useCollectionActions } from '../../hooks/useCuratedCollections';
+import { useCollectionActions } from '../../hooks/curation/useCuratedCollections';
 import { useOnlineAction } from '../useOnlineAction';
 
 interface DeleteCollectionButtonProps {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { EmptyView } from '../../components/EmptyView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useListContentStyle } from '../../components/useListContentStyle';
-import { countOpenItems } from '../../domain/post';
+import { countOpenItems } from '../../domain/feed/post';
 import type { ReportQueue } from '../../services/api/generated';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { ReportedCommentCard } from './ReportedCommentCard';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Typography } from '../../components/Typography';
-import { formatReportReasons } from '../../domain/post';
+import { formatReportReasons } from '../../domain/feed/post';
 import type { ReportCount } from '../../services/api/generated';
 
 interface ReportReasonsProps {

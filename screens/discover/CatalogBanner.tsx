@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BagFan } from '../../components/coffee/BagFan';
 import { HeroTitle } from '../../components/HeroTitle';
 import { Typography } from '../../components/Typography';
-import type { CoffeeNames } from '../../domain/bag';
+import type { CoffeeNames } from '../../domain/bag/bag';
 import { getIdentityColor } from '../../theme/bagDesign';
 
 interface CatalogBannerProps {

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { StarRating } from '../../components/StarRating';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { joinDetails } from '../../domain/text';
+import { joinDetails } from '../../domain/values/text';
 import type { Coffee } from '../../services/api/generated';
 
 interface CatalogCoffeeRowProps {

@@ -3,8 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { BagFan } from '../../components/coffee/BagFan';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { formatCollectionEnd } from '../../domain/coffeeFormat';
-import { formatCount } from '../../domain/text';
+import { formatCollectionEnd } from '../../domain/discover/coffeeFormat';
+import { formatCount } from '../../domain/values/text';
 import type { Collection } from '../../services/api/generated';
 import { getIdentityColor } from '../../theme/bagDesign';
 

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
-import { isSearchQuery, useDiscoveryLists } from '../../hooks/useDiscovery';
+import { isSearchQuery, useDiscoveryLists } from '../../hooks/discover/useDiscovery';
 import type { SearchSegment } from '../../services/api/generated';
 import { usePullToRefresh } from '../usePullToRefresh';
 import { DiscoveryLists } from './DiscoveryLists';

@@ -8,7 +8,7 @@ import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { EmptyView } from '../../components/EmptyView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton } from '../../components/Skeleton';
-import type { RemoteData } from '../../hooks/remoteData';
+import type { RemoteData } from '../../hooks/api/remoteData';
 import { useRefocusEffect } from '../../hooks/useRefocusEffect';
 import type { Discovery } from '../../services/api/generated';
 import { QueryErrorView } from '../QueryErrorView';

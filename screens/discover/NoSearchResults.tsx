@@ -3,7 +3,7 @@ import Bean from 'lucide-react-native/icons/bean';
 import type { ReactElement } from 'react';
 import { EmptyView } from '../../components/EmptyView';
 import { TextButton } from '../../components/TextButton';
-import { useDiscoveryLists } from '../../hooks/useDiscovery';
+import { useDiscoveryLists } from '../../hooks/discover/useDiscovery';
 import type { SearchSegment } from '../../services/api/generated';
 import { TrendingSection } from './TrendingSection';
 

@@ -3,11 +3,11 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import type { CoffeeNames } from '../../domain/bag';
-import { findBestBrew } from '../../domain/bestBrew';
-import { formatBrewSummary } from '../../domain/recipeFormat';
-import { formatCount } from '../../domain/text';
-import { useOwnBrewsOfCoffee } from '../../hooks/useOwnBrewsOfCoffee';
+import type { CoffeeNames } from '../../domain/bag/bag';
+import { findBestBrew } from '../../domain/brew/bestBrew';
+import { formatBrewSummary } from '../../domain/brew/recipeFormat';
+import { formatCount } from '../../domain/values/text';
+import { useOwnBrewsOfCoffee } from '../../hooks/brew/useOwnBrewsOfCoffee';
 
 interface OwnBestBrewProps {
   coffee: CoffeeNames;

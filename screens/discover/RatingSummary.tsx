@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { StarRating } from '../../components/StarRating';
 import { Typography } from '../../components/Typography';
-import { formatAverageRating } from '../../domain/coffeeFormat';
+import { formatAverageRating } from '../../domain/discover/coffeeFormat';
 import { RATING_RANGE, RATING_STEP } from '../../domain/limits';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/values/text';
 import type { CoffeeDetail } from '../../services/api/generated';
 
 interface RatingSummaryProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { DividedList } from '../../components/DividedList';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/values/text';
 import type { TrendingCoffee } from '../../services/api/generated';
 import { CatalogCoffeeRow } from './CatalogCoffeeRow';
 

@@ -3,7 +3,7 @@ import { CoffeeListSkeleton } from '../../components/coffee/CoffeeListSkeleton';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
-import { useDiscoveryLists } from '../../hooks/useDiscovery';
+import { useDiscoveryLists } from '../../hooks/discover/useDiscovery';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryFallbackScreen } from '../QueryFallbackScreen';
 import { StaleDataNotice } from '../StaleDataNotice';

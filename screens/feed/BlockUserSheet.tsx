@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { useBlockActions } from '../../hooks/useBlockActions';
+import { useBlockActions } from '../../hooks/profile/useBlockActions';
 import type { UserSummary } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 

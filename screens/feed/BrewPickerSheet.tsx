@@ -9,10 +9,10 @@ import { EmptyView } from '../../components/EmptyView';
 import { SearchField } from '../../components/SearchField';
 import { Typography } from '../../components/Typography';
 import { useDeferredAction } from '../../components/useDeferredAction';
-import { formatDayAndTime } from '../../domain/dates';
-import { EMPTY_BREW_FILTER } from '../../domain/logbookSearch';
-import { formatCount } from '../../domain/text';
-import { useFilteredBrews } from '../../hooks/useFilteredBrews';
+import { EMPTY_BREW_FILTER } from '../../domain/logbook/logbookSearch';
+import { formatDayAndTime } from '../../domain/values/dates';
+import { formatCount } from '../../domain/values/text';
+import { useFilteredBrews } from '../../hooks/logbook/useFilteredBrews';
 import { useToday } from '../../hooks/useToday';
 
 // A sheet is not virtualized. Search reaches the remaining brews.

@@ -5,9 +5,9 @@ import { BareTextInput } from '../../components/BareTextInput';
 import { IconButton } from '../../components/IconButton';
 import { CharacterCounter } from '../../components/post/CharacterCounter';
 import { useToast } from '../../components/ToastContext';
-import { MAX_COMMENT_LENGTH } from '../../domain/post';
-import { countCodePoints } from '../../domain/text';
-import { useCommentDraft } from '../../hooks/useCommentDraft';
+import { MAX_COMMENT_LENGTH } from '../../domain/feed/post';
+import { countCodePoints } from '../../domain/values/text';
+import { useCommentDraft } from '../../hooks/feed/useCommentDraft';
 import { useOnlineAction } from '../useOnlineAction';
 
 const MIN_COUNTED_LENGTH = 400;

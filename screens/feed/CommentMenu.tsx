@@ -4,9 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { ReportSheet } from '../../components/post/ReportSheet';
-import { listCommentActions, REPORT_SENT_MESSAGE, type CommentAction } from '../../domain/post';
-import { usePostActions } from '../../hooks/usePostActions';
-import { useSession } from '../../hooks/useSession';
+import {
+  listCommentActions,
+  REPORT_SENT_MESSAGE,
+  type CommentAction,
+} from '../../domain/feed/post';
+import { useSession } from '../../hooks/account/useSession';
+import { usePostActions } from '../../hooks/feed/usePostActions';
 import type { Comment } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 import { BlockUserSheet } from './BlockUserSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { usePostActions } from '../../hooks/usePostActions';
+import { usePostActions } from '../../hooks/feed/usePostActions';
 import { useOnlineAction } from '../useOnlineAction';
 
 interface DeleteCommentSheetProps {

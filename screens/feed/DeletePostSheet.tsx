@@ -4,9 +4,9 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
-import { useBrewActions } from '../../hooks/useBrewActions';
-import { usePostActions } from '../../hooks/usePostActions';
-import { useSyncNow } from '../../hooks/useSyncNow';
+import { useBrewActions } from '../../hooks/brew/useBrewActions';
+import { usePostActions } from '../../hooks/feed/usePostActions';
+import { useSyncNow } from '../../hooks/logbook/useSyncNow';
 import type { Post } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 

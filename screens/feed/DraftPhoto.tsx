@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { PostPhoto } from '../../components/post/PostPhoto';
-import type { PostDraft } from '../../domain/postDraft';
+import type { PostDraft } from '../../domain/feed/postDraft';
 import { usePlatform } from '../../platform/PlatformProvider';
 
 interface DraftPhotoProps {

@@ -10,7 +10,7 @@ import { PagedListFooter } from '../../components/PagedListFooter';
 import { Typography } from '../../components/Typography';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { useRefreshControl } from '../../components/useRefreshControl';
-import type { Feed } from '../../hooks/useFeed';
+import type { Feed } from '../../hooks/feed/useFeed';
 import { useIsShortWindow } from '../../theme/useWindowSize';
 import { PostListItem } from './PostListItem';
 

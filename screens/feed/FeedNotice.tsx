@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
-import { formatDayAndTime, formatTimeOfDay } from '../../domain/dates';
+import { formatDayAndTime, formatTimeOfDay } from '../../domain/values/dates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useToday } from '../../hooks/useToday';
 import { isConnectionError, type ApiError } from '../../services/api/apiError';

@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { NavigationBar } from '../../components/NavigationBar';
 import { PostListSkeleton } from '../../components/post/PostListSkeleton';
 import { Screen } from '../../components/Screen';
-import { useRemotePost } from '../../hooks/usePost';
+import { useRemotePost } from '../../hooks/feed/usePost';
 import type { ScreenProps } from '../../navigation/types';
 import type { Comment } from '../../services/api/generated';
 import { QueryErrorView } from '../QueryErrorView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
-import type { FlavourCount } from '../../domain/insights';
+import type { FlavourCount } from '../../domain/logbook/insights';
 import { InsightCard } from './InsightCard';
 
 interface FlavourCardProps {

@@ -4,8 +4,8 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Typography } from '../../components/Typography';
-import { getDayKey } from '../../domain/insights';
-import { formatCount } from '../../domain/text';
+import { getDayKey } from '../../domain/logbook/insights';
+import { formatCount } from '../../domain/values/text';
 import { getDayClassName, listWeeks, type CalendarProps } from './calendarDays';
 
 const WEEKDAY_LABELS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Typography } from '../../components/Typography';
-import { formatAverageRating } from '../../domain/coffeeFormat';
-import type { RankingEntry } from '../../domain/insights';
+import { formatAverageRating } from '../../domain/discover/coffeeFormat';
 import { RATING_RANGE } from '../../domain/limits';
+import type { RankingEntry } from '../../domain/logbook/insights';
 import { InsightCard } from './InsightCard';
 
 interface RankingCardProps {

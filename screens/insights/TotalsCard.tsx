@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { StatRow } from '../../components/StatRow';
-import type { Insights } from '../../domain/insights';
-import { formatInteger } from '../../domain/numbers';
+import type { Insights } from '../../domain/logbook/insights';
+import { formatInteger } from '../../domain/values/numbers';
 
 const GRAMS_PER_KILOGRAM = 1000;
 

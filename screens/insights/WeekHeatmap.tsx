@@ -7,8 +7,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Typography } from '../../components/Typography';
-import { getDayKey } from '../../domain/insights';
-import { formatCount } from '../../domain/text';
+import { getDayKey } from '../../domain/logbook/insights';
+import { formatCount } from '../../domain/values/text';
 import { SCREEN_GUTTER } from '../../theme/layout';
 import { getDayClassName, listWeeks, type CalendarProps } from './calendarDays';
 

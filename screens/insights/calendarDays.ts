@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
-import type { Insights, Period } from '../../domain/insights';
+import type { Insights, Period } from '../../domain/logbook/insights';
 
 const MONDAY = 1;
 

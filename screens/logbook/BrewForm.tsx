@@ -14,10 +14,10 @@ import { Button } from '../../components/Button';
 import { DraftNotice } from '../../components/DraftNotice';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import type { BrewFormSource } from '../../domain/brewFormDefaults';
-import { useBrewForm } from '../../hooks/useBrewForm';
-import { useBrewSuggestions } from '../../hooks/useBrewSuggestions';
-import { useRecentBags } from '../../hooks/useRecentBags';
+import type { BrewFormSource } from '../../domain/brew/brewFormDefaults';
+import { useRecentBags } from '../../hooks/bag/useRecentBags';
+import { useBrewForm } from '../../hooks/brew/useBrewForm';
+import { useBrewSuggestions } from '../../hooks/brew/useBrewSuggestions';
 import type { ScreenProps } from '../../navigation/types';
 import { useOpenerName } from '../useOpenerName';
 

@@ -4,7 +4,7 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
-import { useBrewFormSource } from '../../hooks/useBrewFormSource';
+import { useBrewFormSource } from '../../hooks/brew/useBrewFormSource';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryErrorView } from '../QueryErrorView';
 import { BrewForm } from './BrewForm';

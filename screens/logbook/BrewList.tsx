@@ -11,10 +11,10 @@ import { EmptyView } from '../../components/EmptyView';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TextButton } from '../../components/TextButton';
 import { useListContentStyle } from '../../components/useListContentStyle';
-import { getDayHeading } from '../../domain/dayGroups';
-import type { BrewFilter } from '../../domain/logbookSearch';
+import { getDayHeading } from '../../domain/logbook/dayGroups';
+import type { BrewFilter } from '../../domain/logbook/logbookSearch';
 import type { BrewRecord } from '../../domain/records';
-import { useFilteredBrews } from '../../hooks/useFilteredBrews';
+import { useFilteredBrews } from '../../hooks/logbook/useFilteredBrews';
 import { BrewRowSheets } from './BrewRowSheets';
 
 // By default FlashList scrolls to keep existing rows still, which would hide a newly logged one.

@@ -4,8 +4,8 @@ import { BREW_MENU_ACTIONS, type BrewRowActionName } from '../../components/brew
 import { DeleteBrewSheet } from '../../components/brew/DeleteBrewSheet';
 import { RateBrewSheet } from '../../components/brew/RateBrewSheet';
 import type { BrewRecord } from '../../domain/records';
-import { useBrewActions } from '../../hooks/useBrewActions';
-import { useBrewDetail } from '../../hooks/useBrewDetail';
+import { useBrewActions } from '../../hooks/brew/useBrewActions';
+import { useBrewDetail } from '../../hooks/brew/useBrewDetail';
 
 interface BrewRowSheetsProps {
   brewId: string;

@@ -9,8 +9,8 @@ import { EmptyView } from '../../components/EmptyView';
 import { LargeTitle } from '../../components/LargeTitle';
 import { Screen } from '../../components/Screen';
 import { TextButton } from '../../components/TextButton';
-import { useRecentBags } from '../../hooks/useRecentBags';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useRecentBags } from '../../hooks/bag/useRecentBags';
+import { useSyncStatus } from '../../hooks/logbook/useSyncStatus';
 import { RestoringLogbook } from './RestoringLogbook';
 import { SyncNotice } from './SyncNotice';
 

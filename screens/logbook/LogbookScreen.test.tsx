@@ -4,7 +4,7 @@ import { buildBag, buildBrew } from '../../dev/testing/builders';
 import { getButton } from '../../dev/testing/buttons';
 import { createTestPlatform } from '../../dev/testing/createTestPlatform';
 import { renderApp } from '../../dev/testing/renderApp';
-import * as recipeFormat from '../../domain/recipeFormat';
+import * as recipeFormat from '../../domain/brew/recipeFormat';
 import { UNDO_TIMEOUT_MS } from '../../store/records/actions';
 import { selectBrews } from '../../store/records/selectors';
 

@@ -12,10 +12,10 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useListContentStyle } from '../../components/useListContentStyle';
-import { isBagOpen } from '../../domain/bag';
-import type { BagSummary } from '../../domain/bagInventory';
-import { useBagSummaries } from '../../hooks/useBagSummaries';
-import { useQuickLog } from '../../hooks/useQuickLog';
+import { isBagOpen } from '../../domain/bag/bag';
+import type { BagSummary } from '../../domain/bag/bagInventory';
+import { useBagSummaries } from '../../hooks/bag/useBagSummaries';
+import { useQuickLog } from '../../hooks/logbook/useQuickLog';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 

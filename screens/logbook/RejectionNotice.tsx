@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useSyncStatus } from '../../hooks/logbook/useSyncStatus';
 
 interface RejectionNoticeProps {
   recordId: string;

@@ -9,8 +9,8 @@ import { IconButton } from '../../components/IconButton';
 import { LargeTitle } from '../../components/LargeTitle';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { useSyncStatus } from '../../hooks/logbook/useSyncStatus';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 const headerSkeleton = (
   <>

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RestoreProgress } from '../../components/brew/RestoreProgress';
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/values/text';
+import { useSyncStatus } from '../../hooks/logbook/useSyncStatus';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 interface SyncNoticeProps {
   className?: string;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { LargeTitle } from '../../components/LargeTitle';
 import { Screen } from '../../components/Screen';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import type { TabScreenProps } from '../../navigation/types';
 import { ProfileContent } from './ProfileContent';
 

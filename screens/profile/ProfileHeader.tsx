@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { StatRow } from '../../components/StatRow';
 import { Typography } from '../../components/Typography';
-import { formatInteger } from '../../domain/numbers';
+import { formatInteger } from '../../domain/values/numbers';
 import type { UserProfile } from '../../services/api/generated';
 import { ProfileIdentity } from './ProfileIdentity';
 

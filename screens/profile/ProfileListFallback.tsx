@@ -7,7 +7,7 @@ import { PostListSkeleton } from '../../components/post/PostListSkeleton';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonGroup } from '../../components/SkeletonGroup';
 import { TextButton } from '../../components/TextButton';
-import type { RemoteData } from '../../hooks/remoteData';
+import type { RemoteData } from '../../hooks/api/remoteData';
 import { QueryErrorView } from '../QueryErrorView';
 
 const CONTENT_BY_SEGMENT = {

@@ -6,9 +6,9 @@ import { TagChips } from '../../components/brew/TagChips';
 import { Button } from '../../components/Button';
 import { CoffeeRow } from '../../components/coffee/CoffeeRow';
 import { StarRating } from '../../components/StarRating';
-import { METHOD_LABELS } from '../../domain/brew';
-import { formatDate } from '../../domain/dates';
-import { joinDetails } from '../../domain/text';
+import { METHOD_LABELS } from '../../domain/brew/brew';
+import { formatDate } from '../../domain/values/dates';
+import { joinDetails } from '../../domain/values/text';
 import type { PublicBrew } from '../../services/api/generated';
 
 interface PublicBrewSheetProps {

@@ -5,7 +5,7 @@ import { useCoffeeTint } from '../../components/coffee/useCoffeeTint';
 import { StarRating } from '../../components/StarRating';
 import { Touchable } from '../../components/Touchable';
 import { Typography } from '../../components/Typography';
-import { METHOD_LABELS } from '../../domain/brew';
+import { METHOD_LABELS } from '../../domain/brew/brew';
 import type { PublicBrew } from '../../services/api/generated';
 
 const BAG_HEIGHT_TO_WINDOW_WIDTH_RATIO = 0.22;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
-import type { BagFormControl } from '../../hooks/useBagForm';
+import type { BagFormControl } from '../../hooks/bag/useBagForm';
 import type { ScanResult } from '../../services/api/generated';
 import { getScanFieldProps } from './getScanFieldProps';
 import { NameField } from './NameField';

@@ -4,11 +4,11 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { CoffeeRow } from '../../components/coffee/CoffeeRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import { buildCoffeeKey } from '../../domain/bag';
-import type { CoffeeMatch } from '../../domain/coffeeReview';
-import { formatCount, joinDetails } from '../../domain/text';
-import type { BagFormControl } from '../../hooks/useBagForm';
-import { useCoffeeMatches } from '../../hooks/useCoffeeMatches';
+import { buildCoffeeKey } from '../../domain/bag/bag';
+import type { CoffeeMatch } from '../../domain/bag/coffeeReview';
+import { formatCount, joinDetails } from '../../domain/values/text';
+import type { BagFormControl } from '../../hooks/bag/useBagForm';
+import { useCoffeeMatches } from '../../hooks/scan/useCoffeeMatches';
 import { useIsNarrowWindow } from '../../theme/useWindowSize';
 
 function formatMatchSource({ publicBrewCount }: CoffeeMatch): string | null {

@@ -5,11 +5,11 @@ import { ErrorView } from '../../components/ErrorView';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { toBagFormValues } from '../../domain/bagForm';
-import { formatCount } from '../../domain/text';
-import { useBag } from '../../hooks/useBag';
-import { useBagEditor } from '../../hooks/useBagEditor';
-import { useBagForm } from '../../hooks/useBagForm';
+import { toBagFormValues } from '../../domain/bag/bagForm';
+import { formatCount } from '../../domain/values/text';
+import { useBag } from '../../hooks/bag/useBag';
+import { useBagEditor } from '../../hooks/bag/useBagEditor';
+import { useBagForm } from '../../hooks/bag/useBagForm';
 import type { ScreenProps } from '../../navigation/types';
 import { BagFormFields } from './BagFormFields';
 

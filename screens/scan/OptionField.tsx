@@ -3,8 +3,8 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { SelectField } from '../../components/SelectField';
-import { PROCESS_LABELS, PROCESSES, ROAST_LEVEL_LABELS, ROAST_LEVELS } from '../../domain/bag';
-import type { BagFormControl } from '../../hooks/useBagForm';
+import { PROCESS_LABELS, PROCESSES, ROAST_LEVEL_LABELS, ROAST_LEVELS } from '../../domain/bag/bag';
+import type { BagFormControl } from '../../hooks/bag/useBagForm';
 import { getScanFieldProps } from './getScanFieldProps';
 
 const OPTION_FIELDS = {

@@ -2,8 +2,8 @@ import { endOfDay } from 'date-fns/endOfDay';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { DateField } from '../../components/DateField';
-import { parseCalendarDate, toCalendarDate } from '../../domain/dates';
-import type { BagFormControl } from '../../hooks/useBagForm';
+import { parseCalendarDate, toCalendarDate } from '../../domain/values/dates';
+import type { BagFormControl } from '../../hooks/bag/useBagForm';
 import { useToday } from '../../hooks/useToday';
 import { getScanFieldProps } from './getScanFieldProps';
 

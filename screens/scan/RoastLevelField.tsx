@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { FieldFrame } from '../../components/FieldFrame';
-import { ROAST_LEVEL_LABELS, ROAST_LEVELS } from '../../domain/bag';
-import type { BagFormControl } from '../../hooks/useBagForm';
+import { ROAST_LEVEL_LABELS, ROAST_LEVELS } from '../../domain/bag/bag';
+import type { BagFormControl } from '../../hooks/bag/useBagForm';
 
 interface RoastLevelFieldProps {
   control: BagFormControl;

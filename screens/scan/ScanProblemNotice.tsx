@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/ToastContext';
-import { useBagScanner } from '../../hooks/useBagScanner';
-import type { BagScans, Scan } from '../../hooks/useBagScans';
+import { useBagScanner } from '../../hooks/scan/useBagScanner';
+import type { BagScans, Scan } from '../../hooks/scan/useBagScans';
 import { getErrorText } from '../../services/api/errorText';
 
 const SUBJECTS = { front: 'the bag', back: 'the back' };

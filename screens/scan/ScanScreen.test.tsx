@@ -62,7 +62,7 @@ describe('camera', () => {
 
   test('the request carries the resized photo and the barcode', async () => {
     const { pressButton, platform, api } = await renderScan();
-    const resizedPhoto = { uri: 'file:///resized.jpg', width: 1200, height: 1600, sizeBytes: 1 };
+    const resizedPhoto = { uri: 'file:///resized.jpg', width: 1200, height: 1600 };
     platform.imageResizer.resizePhoto.mockResolvedValue(resizedPhoto);
     fireEvent(screen.getByTestId('camera'), 'barcodeRead', '4006381333931');
 

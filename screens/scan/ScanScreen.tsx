@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useToast } from '../../components/ToastContext';
-import { useBagScanner } from '../../hooks/useBagScanner';
+import { useBagScanner } from '../../hooks/scan/useBagScanner';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform/PlatformProvider';
 import { CameraAccessView } from './CameraAccessView';

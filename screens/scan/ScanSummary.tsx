@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Photo } from '../../components/Photo';
 import { TextButton } from '../../components/TextButton';
 import { Typography } from '../../components/Typography';
-import { countScannedFields, listEmptyFields } from '../../domain/bagForm';
-import { formatCount } from '../../domain/text';
-import type { BagFormControl } from '../../hooks/useBagForm';
+import { countScannedFields, listEmptyFields } from '../../domain/bag/bagForm';
+import { formatCount } from '../../domain/values/text';
+import type { BagFormControl } from '../../hooks/bag/useBagForm';
 import type { ScanResult } from '../../services/api/generated';
 
 function formatNextStep(emptyFieldCount: number): string {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
-import { useBlockActions } from '../../hooks/useBlockActions';
+import { useBlockActions } from '../../hooks/profile/useBlockActions';
 import type { UserSummary } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 

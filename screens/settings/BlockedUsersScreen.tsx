@@ -6,7 +6,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { Typography } from '../../components/Typography';
-import { useBlockedUsers } from '../../hooks/useBlockedUsers';
+import { useBlockedUsers } from '../../hooks/profile/useBlockedUsers';
 import type { ScreenProps } from '../../navigation/types';
 import { QueryErrorView } from '../QueryErrorView';
 import { BlockedUserRow } from './BlockedUserRow';

@@ -7,14 +7,14 @@ import { NavigationBar } from '../../components/NavigationBar';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastContext';
-import { buildPasswordChangeSchema } from '../../domain/account';
-import { useAccountUpdates } from '../../hooks/useAccountUpdates';
-import { useSession } from '../../hooks/useSession';
+import { buildPasswordChangeSchema } from '../../domain/account/account';
+import { useAccountUpdates } from '../../hooks/account/useAccountUpdates';
+import { useSession } from '../../hooks/account/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { currentPasswordInputProps, newPasswordInputProps } from '../auth/inputPresets';
-import { SubmitError } from '../auth/SubmitError';
-import { useFormSubmit } from '../auth/useFormSubmit';
+import { SubmitError } from '../SubmitError';
 import { useCloseScreen } from '../useCloseScreen';
+import { useFormSubmit } from '../useFormSubmit';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const hasPassword = useSession().user?.hasPassword ?? true;

@@ -5,7 +5,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { BrewDisclosure } from '../../components/post/BrewDisclosure';
-import { useAccountUpdates } from '../../hooks/useAccountUpdates';
+import { useAccountUpdates } from '../../hooks/account/useAccountUpdates';
 import type { Visibility } from '../../services/api/generated';
 import { useOnlineAction } from '../useOnlineAction';
 

@@ -11,12 +11,12 @@ import { ListRow } from '../../components/ListRow';
 import { NavigationBar } from '../../components/NavigationBar';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastContext';
-import { DELETION_KEYWORD, deletionSchema } from '../../domain/account';
-import { useSession } from '../../hooks/useSession';
+import { DELETION_KEYWORD, deletionSchema } from '../../domain/account/account';
+import { useSession } from '../../hooks/account/useSession';
 import type { ScreenProps } from '../../navigation/types';
 import { FormIntro } from '../auth/FormIntro';
-import { SubmitError } from '../auth/SubmitError';
-import { useFormSubmit } from '../auth/useFormSubmit';
+import { SubmitError } from '../SubmitError';
+import { useFormSubmit } from '../useFormSubmit';
 import { ExportRow } from './ExportRow';
 
 const CONSEQUENCES = [

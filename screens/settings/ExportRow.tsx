@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { ListRow } from '../../components/ListRow';
-import { useExport } from '../../hooks/useExport';
+import { useExport } from '../../hooks/account/useExport';
 import { useOnlineAction } from '../useOnlineAction';
 
 export function ExportRow(): ReactElement {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BagFan } from '../../components/coffee/BagFan';
 import { Typography } from '../../components/Typography';
 import { useVoiceOverAnnouncement } from '../../components/useVoiceOverAnnouncement';
-import type { CoffeeNames } from '../../domain/bag';
+import type { CoffeeNames } from '../../domain/bag/bag';
 
 interface ImportHeadingProps {
   title: string;

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { countPlannedRecords, type ImportPlan } from '../../domain/import/importPlan';
-import { formatCount } from '../../domain/text';
+import { formatCount } from '../../domain/values/text';
 import { ImportHeading } from './ImportHeading';
 import { ImportTotals } from './ImportTotals';
 import { ImportWarningRow } from './ImportWarningRow';

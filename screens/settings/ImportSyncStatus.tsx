@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { countPlannedRecords, type ImportPlan } from '../../domain/import/importPlan';
-import { formatCount } from '../../domain/text';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { formatCount } from '../../domain/values/text';
+import { useSyncStatus } from '../../hooks/logbook/useSyncStatus';
 import { ImportProgressCard } from './ImportProgressCard';
 
 interface ImportSyncStatusProps {

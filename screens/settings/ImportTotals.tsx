@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { StatRow, type Stat } from '../../components/StatRow';
 import { countBrewYears, type ImportPlan } from '../../domain/import/importPlan';
-import { formatInteger } from '../../domain/numbers';
+import { formatInteger } from '../../domain/values/numbers';
 
 function buildStat(count: number, noun: string): Stat {
   return { value: formatInteger(count), label: count === 1 ? noun : `${noun}s` };

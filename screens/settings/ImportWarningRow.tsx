@@ -5,11 +5,11 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Typography } from '../../components/Typography';
-import { formatDate } from '../../domain/dates';
 import type { ImportWarning } from '../../domain/import/importPlan';
 import type { AdjustmentKind } from '../../domain/import/types';
-import { formatInteger } from '../../domain/numbers';
-import { formatCount, joinDetails } from '../../domain/text';
+import { formatDate } from '../../domain/values/dates';
+import { formatInteger } from '../../domain/values/numbers';
+import { formatCount, joinDetails } from '../../domain/values/text';
 
 const MAX_LISTED_WARNINGS = 50;
 

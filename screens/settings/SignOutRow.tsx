@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../domain/text';
-import { useSession } from '../../hooks/useSession';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { formatCount } from '../../domain/values/text';
+import { useSession } from '../../hooks/account/useSession';
+import { useSyncStatus } from '../../hooks/logbook/useSyncStatus';
 
 export function SignOutRow(): ReactElement {
   const { signOut } = useSession();

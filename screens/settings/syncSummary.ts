@@ -4,8 +4,8 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { EmptyIconVariant } from '../../components/EmptyView';
-import { formatInteger } from '../../domain/numbers';
-import type { SyncStatus } from '../../hooks/useSyncStatus';
+import { formatInteger } from '../../domain/values/numbers';
+import type { SyncStatus } from '../../hooks/logbook/useSyncStatus';
 import { getErrorText } from '../../services/api/errorText';
 
 interface SyncSummary {

@@ -1,4 +1,4 @@
-import { isJsonObject } from '../../domain/json';
+import { isJsonObject } from '../../domain/values/json';
 import type { ErrorBody, ErrorCode, FieldError } from './generated';
 
 const CONNECTION_ERROR_CODES = ['offline', 'unreachable', 'timeout'] as const;

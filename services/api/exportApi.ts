@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { parseJson } from '../../domain/json';
+import { parseJson } from '../../domain/values/json';
 import type { DownloadResponse } from '../../platform/files';
 import { createRequestContext } from './apiContext';
 import { baseApi } from './baseApi';

@@ -1,5 +1,5 @@
 import type { BaseQueryApi } from '@reduxjs/toolkit/query';
-import { parseJson } from '../../domain/json';
+import { parseJson } from '../../domain/values/json';
 import { UploadError, type UploadRequest } from '../../platform/uploader';
 import { createRequestContext } from './apiContext';
 import { createApiError, type ApiError } from './apiError';

@@ -1,4 +1,4 @@
-import { parseJson } from '../../domain/json';
+import { parseJson } from '../../domain/values/json';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 
 /** Returns undefined when `key` is missing or its value is not valid JSON. */

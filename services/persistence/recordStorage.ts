@@ -1,5 +1,5 @@
-import { isJsonObject } from '../../domain/json';
 import type { BagRecord, BrewRecord, Tombstone } from '../../domain/records';
+import { isJsonObject } from '../../domain/values/json';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import { readJson, writeJson } from './json';
 

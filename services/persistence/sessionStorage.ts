@@ -1,4 +1,4 @@
-import { isJsonObject } from '../../domain/json';
+import { isJsonObject } from '../../domain/values/json';
 import type { KeyValueStorage } from '../../platform/keyValueStorage';
 import type { PlatformServices } from '../../platform/platformServices';
 import type { User } from '../api/generated';

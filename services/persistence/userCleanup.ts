@@ -1,4 +1,4 @@
-import { isJsonObject } from '../../domain/json';
+import { isJsonObject } from '../../domain/values/json';
 import type { PlatformServices } from '../../platform/platformServices';
 import { readJson } from './json';
 import { openUserStorage } from './userStorage';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseJson } from '../../domain/json';
+import { parseJson } from '../../domain/values/json';
 import type { FeedEvent } from '../api/generated';
 
 export const UNAUTHENTICATED_CLOSE_CODE = 4401;

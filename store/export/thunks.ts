@@ -1,4 +1,4 @@
-import { toCalendarDate } from '../../domain/dates';
+import { toCalendarDate } from '../../domain/values/dates';
 import { exportApi } from '../../services/api/exportApi';
 import { syncNow } from '../sync/thunks';
 import type { AppThunk } from '../types';

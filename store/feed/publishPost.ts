@@ -1,4 +1,4 @@
-import { deriveRequestId, type DraftAttachment, type PostDraft } from '../../domain/postDraft';
+import { deriveRequestId, type DraftAttachment, type PostDraft } from '../../domain/feed/postDraft';
 import { createApiError } from '../../services/api/apiError';
 import type { NewPost } from '../../services/api/generated';
 import { postApi } from '../../services/api/postApi';

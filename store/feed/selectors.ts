@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { DraftAttachment, PostDraft } from '../../domain/postDraft';
+import type { DraftAttachment, PostDraft } from '../../domain/feed/postDraft';
 import { generatedApi, type Post } from '../../services/api/generated';
 import type { FeedSnapshot } from '../../services/persistence/feedStorage';
 import { selectBagById, selectBrewById } from '../records/selectors';

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isBagOpen } from '../../domain/bag';
-import { sortByRecentUse, summarizeBags } from '../../domain/bagInventory';
-import { BREW_METHODS } from '../../domain/brew';
-import { listQuickLogPages } from '../../domain/quickLog';
+import { isBagOpen } from '../../domain/bag/bag';
+import { sortByRecentUse, summarizeBags } from '../../domain/bag/bagInventory';
+import { BREW_METHODS } from '../../domain/brew/brew';
+import { listQuickLogPages } from '../../domain/logbook/quickLog';
 import type { Visibility } from '../../services/api/generated';
 import { selectBags, selectBrews } from '../records/selectors';
 import { selectUser } from '../session/selectors';

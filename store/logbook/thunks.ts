@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
-import { buildNewBag, findOpenBag } from '../../domain/bag';
-import type { BrewFormOutput } from '../../domain/brewForm';
+import { buildNewBag, findOpenBag } from '../../domain/bag/bag';
+import type { BrewFormOutput } from '../../domain/brew/brewForm';
+import { getElapsedSec } from '../../domain/brew/timer';
 import { buildPhotoFields } from '../../domain/records';
-import { getElapsedSec } from '../../domain/timer';
 import { bagAdded, brewAdded, brewUpdated } from '../records/actions';
 import { selectBrewById } from '../records/selectors';
 import type { AppThunk } from '../types';

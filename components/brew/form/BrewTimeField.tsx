@@ -1,7 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { formatDuration } from '../../../domain/duration';
+import { formatDuration } from '../../../domain/values/duration';
 import { IconButton } from '../../IconButton';
 import { TextField } from '../../TextField';
 import type { BrewFormControl } from './brewFormControl';

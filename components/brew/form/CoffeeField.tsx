@@ -1,9 +1,9 @@
 import Bean from 'lucide-react-native/icons/bean';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { CoffeeNames } from '../../../domain/bag';
-import { formatDayAndTime } from '../../../domain/dates';
-import { joinDetails } from '../../../domain/text';
+import type { CoffeeNames } from '../../../domain/bag/bag';
+import { formatDayAndTime } from '../../../domain/values/dates';
+import { joinDetails } from '../../../domain/values/text';
 import { Card } from '../../Card';
 import { CoffeeRow } from '../../coffee/CoffeeRow';
 import { ListRow } from '../../ListRow';

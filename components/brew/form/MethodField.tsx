@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { BREW_METHODS, METHOD_LABELS } from '../../../domain/brew';
+import { BREW_METHODS, METHOD_LABELS } from '../../../domain/brew/brew';
 import type { BrewMethod } from '../../../services/api/generated';
 import { Chip } from '../../Chip';
 import { ChipGroup } from '../../ChipGroup';

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { formatDecimal, parseDecimal } from '../../../domain/numbers';
+import { formatDecimal, parseDecimal } from '../../../domain/values/numbers';
 import { BareTextInput } from '../../BareTextInput';
 import { FieldError } from '../../FieldError';
 import { getFieldBorderClassName } from '../../FieldFrame';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
-import { formatBestBrew } from '../../../domain/bestBrew';
-import { getWaterLabel } from '../../../domain/brew';
+import { formatBestBrew } from '../../../domain/brew/bestBrew';
+import { getWaterLabel } from '../../../domain/brew/brew';
 import {
   DOSE_STEP_G,
   formatFormRatio,
   getWaterStepG,
   type DefaultedField,
-} from '../../../domain/brewForm';
+} from '../../../domain/brew/brewForm';
 import { DOSE_RANGE_G, WATER_RANGE_G } from '../../../domain/limits';
 import type { BrewRecord } from '../../../domain/records';
 import { Badge } from '../../Badge';

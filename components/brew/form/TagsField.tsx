@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { splitNames } from '../../../domain/names';
-import { deduplicateTags, getTagsError, listTagChoices } from '../../../domain/tags';
+import { deduplicateTags, getTagsError, listTagChoices } from '../../../domain/brew/tags';
+import { splitNames } from '../../../domain/values/names';
 import { BottomSheet } from '../../BottomSheet';
 import { Button } from '../../Button';
 import { Chip } from '../../Chip';

@@ -2,8 +2,8 @@ import { secondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
-import { formatClock, formatDuration } from '../../../domain/duration';
-import { getElapsedSec } from '../../../domain/timer';
+import { getElapsedSec } from '../../../domain/brew/timer';
+import { formatClock, formatDuration } from '../../../domain/values/duration';
 import { useColors } from '../../../theme/useColors';
 import { Typography } from '../../Typography';
 

@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getElapsedSec } from '../../../domain/timer';
+import { getElapsedSec } from '../../../domain/brew/timer';
 import { usePlatform } from '../../../platform/PlatformProvider';
 import { useIsNarrowWindow } from '../../../theme/useWindowSize';
 import { BottomSheet } from '../../BottomSheet';

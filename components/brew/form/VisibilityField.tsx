@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { VISIBILITY_LABELS } from '../../../domain/brew';
+import { VISIBILITY_LABELS } from '../../../domain/brew/brew';
 import type { Visibility } from '../../../services/api/generated';
 import { ListRow } from '../../ListRow';
 import { Toggle } from '../../Toggle';

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import type { NumberRange } from '../../../domain/limits';
-import { formatDecimal, parseDecimal, stepDecimal } from '../../../domain/numbers';
+import { formatDecimal, parseDecimal, stepDecimal } from '../../../domain/values/numbers';
 import { usePlatform } from '../../../platform/PlatformProvider';
 import { BareTextInput } from '../../BareTextInput';
 import { FieldError } from '../../FieldError';

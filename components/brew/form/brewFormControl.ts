@@ -1,4 +1,4 @@
 import type { Control } from 'react-hook-form';
-import type { BrewFormOutput, BrewFormValues } from '../../../domain/brewForm';
+import type { BrewFormOutput, BrewFormValues } from '../../../domain/brew/brewForm';
 
 export type BrewFormControl = Control<BrewFormValues, unknown, BrewFormOutput>;

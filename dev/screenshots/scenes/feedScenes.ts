@@ -1,4 +1,4 @@
-import { MAX_COMMENT_LENGTH, MAX_POST_LENGTH } from '../../../domain/post';
+import { MAX_COMMENT_LENGTH, MAX_POST_LENGTH } from '../../../domain/feed/post';
 import { goOffline } from '../../../e2e/support/device';
 import { padText } from '../longestTexts';
 import { replaceFields, respondWithError, stallRequest } from '../responders';

@@ -1,5 +1,5 @@
 import { unzipSync, type UnzipFileFilter, type UnzipFileInfo, type Unzipped } from 'fflate';
-import type { JsonObject } from '../../json';
+import type { JsonObject } from '../../values/json';
 import { decodeJson } from '../decodeJson';
 import { assertImportSize, ImportError } from '../importError';
 import { readObject, readObjects } from '../values';

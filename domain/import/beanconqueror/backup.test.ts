@@ -6,8 +6,8 @@ import {
   buildConfig,
 } from '../../../dev/testing/beanconquerorBackup';
 import { planImport } from '../../../dev/testing/planImport';
-import type { JsonObject } from '../../json';
-import { formatRatio } from '../../ratio';
+import { formatRatio } from '../../brew/ratio';
+import type { JsonObject } from '../../values/json';
 
 const ESPRESSO = { PREPARATION: [buildBackupPreparation({ style_type: 'ESPRESSO' })] };
 

@@ -1,5 +1,5 @@
-import type { JsonObject } from '../../json';
 import type { NumberRange } from '../../limits';
+import type { JsonObject } from '../../values/json';
 import type { SourceLogbook } from '../types';
 import { deriveRecordId, readNumberInRange, readObject, readObjects, readText } from '../values';
 import type { Backup } from './archive';

@@ -1,10 +1,10 @@
 import type { Process, RoastLevel } from '../../../services/api/generated';
-import { ROAST_LEVELS } from '../../bag';
-import { deduplicateBy } from '../../deduplicateBy';
-import type { JsonObject } from '../../json';
+import { ROAST_LEVELS } from '../../bag/bag';
 import { DOSE_RANGE_G } from '../../limits';
-import { buildNameKey, normalizeSearchText } from '../../names';
-import { roundDecimal } from '../../numbers';
+import { deduplicateBy } from '../../values/deduplicateBy';
+import type { JsonObject } from '../../values/json';
+import { buildNameKey, normalizeSearchText } from '../../values/names';
+import { roundDecimal } from '../../values/numbers';
 import type { SourceBag } from '../types';
 import { readNumberInRange, readObjects, readText } from '../values';
 import { findMatchingOption, readEnteredValue, readTimeSec, toTimestamp } from './values';

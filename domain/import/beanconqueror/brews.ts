@@ -1,5 +1,5 @@
 import type { BrewMethod } from '../../../services/api/generated';
-import type { JsonObject } from '../../json';
+import type { JsonObject } from '../../values/json';
 import type { SourceBrew } from '../types';
 import { readNumber, readObject, readText } from '../values';
 import { readMethod } from './methods';

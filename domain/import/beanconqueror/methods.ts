@@ -1,7 +1,7 @@
 import type { BrewMethod } from '../../../services/api/generated';
-import { BREW_METHODS } from '../../brew';
-import type { JsonObject } from '../../json';
-import { normalizeSearchText } from '../../names';
+import { BREW_METHODS } from '../../brew/brew';
+import type { JsonObject } from '../../values/json';
+import { normalizeSearchText } from '../../values/names';
 import { readText } from '../values';
 import { findMatchingOption } from './values';
 

@@ -1,5 +1,5 @@
-import type { JsonObject } from '../../json';
 import type { NumberRange } from '../../limits';
+import type { JsonObject } from '../../values/json';
 import { readNumber, readNumberInRange, readObject, readText } from '../values';
 
 // 1e11 is the year 5138 in seconds and 1973 in milliseconds, so the unit is never ambiguous.

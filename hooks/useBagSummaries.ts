@@ -1,8 +1,0 @@
-import type { BagSummary } from '../domain/bagInventory';
-import { useAppSelector } from '../store/hooks';
-import { selectBagSummaries } from '../store/logbook/selectors';
-
-/** Returns every bag with its usage, most recently used first. */
-export function useBagSummaries(): BagSummary[] {
-  return useAppSelector(selectBagSummaries);
-}

@@ -1,7 +1,0 @@
-import { accountApi } from '../services/api/accountApi';
-import type { UserList } from '../services/api/generated';
-import { toRemoteData, type RemoteData } from './remoteData';
-
-export function useBlockedUsers(): RemoteData<UserList> {
-  return toRemoteData(accountApi.endpoints.listBlockedUsers.useQuery());
-}
