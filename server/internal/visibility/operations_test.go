@@ -57,12 +57,20 @@ func TestEveryCurationOperationRefusesOtherUsers(t *testing.T) {
 func TestUnreadableAndUnknownIDsGetIdenticalResponses(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t, stateWithdrawn)
-	viewer, unknownID := f.users[roleBlocked], uuid.New()
+	viewer := f.users[roleBlocked]
+	readBodies := func(postID, coffeeID, roasterID, userID uuid.UUID) []string {
+		return []string{
+			string(apitest.Must(viewer.GetPostWithResponse(t.Context(), postID)).Body),
+			string(apitest.Must(viewer.GetCoffeeWithResponse(t.Context(), coffeeID)).Body),
+			string(apitest.Must(viewer.GetRoasterWithResponse(t.Context(), roasterID)).Body),
+			string(apitest.Must(viewer.GetUserProfileWithResponse(t.Context(), userID)).Body),
+		}
+	}
+	expected := readBodies(uuid.New(), uuid.New(), uuid.New(), uuid.New())
 
-	assert.Equal(t, apitest.Must(viewer.GetPostWithResponse(t.Context(), unknownID)).Body, apitest.Must(viewer.GetPostWithResponse(t.Context(), f.postID)).Body)
-	assert.Equal(t, apitest.Must(viewer.GetCoffeeWithResponse(t.Context(), unknownID)).Body, apitest.Must(viewer.GetCoffeeWithResponse(t.Context(), f.coffeeID)).Body)
-	assert.Equal(t, apitest.Must(viewer.GetRoasterWithResponse(t.Context(), unknownID)).Body, apitest.Must(viewer.GetRoasterWithResponse(t.Context(), f.roasterID)).Body)
-	assert.Equal(t, apitest.Must(viewer.GetUserProfileWithResponse(t.Context(), unknownID)).Body, apitest.Must(viewer.GetUserProfileWithResponse(t.Context(), f.ownerID)).Body)
+	actual := readBodies(f.postID, f.coffeeID, f.roasterID, f.ownerID)
+
+	assert.Equal(t, expected, actual)
 }
 
 // listOperations returns the method and path of every operation in the OpenAPI file.
