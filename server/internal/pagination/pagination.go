@@ -14,6 +14,7 @@ import (
 
 	"peaberry/api"
 	"peaberry/internal/apperror"
+	"peaberry/internal/database"
 	"peaberry/internal/model"
 )
 
@@ -114,8 +115,8 @@ func FindPage[T Item](query *gorm.DB, order Order, cursor Cursor) (Page[T], erro
 		query = query.Where(order.IDColumn+" <> ALL (?)", model.IDArray(cursor.ExcludedIDs))
 	}
 
-	var items []T
-	if err := query.Order(order.String()).Limit(PageSize + 1).Find(&items).Error; err != nil {
+	items, err := database.FindRows[T](query.Order(order.String()).Limit(PageSize + 1))
+	if err != nil {
 		return Page[T]{}, fmt.Errorf("find page ordered by %s: %w", order.TimeColumn, err)
 	}
 	if len(items) <= PageSize {

@@ -1,32 +1,32 @@
 package view
 
 import (
-	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
 
 	"peaberry/internal/apperror"
+	"peaberry/internal/database"
 )
 
 // FindOne returns the row of query. Without one it returns a not-found error that names only
 // resource, so an unreadable row and an unknown id get identical responses.
 func FindOne[T any](query *gorm.DB, resource string) (T, error) {
-	var row T
-	err := query.Take(&row).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return row, apperror.NotFound(resource)
-	}
+	var zero T
+	rows, err := FindAll[T](query.Limit(1), resource)
 	if err != nil {
-		return row, fmt.Errorf("find %s: %w", resource, err)
+		return zero, err
 	}
-	return row, nil
+	if len(rows) == 0 {
+		return zero, apperror.NotFound(resource)
+	}
+	return rows[0], nil
 }
 
 // FindAll returns the rows of query. Its error names resource.
 func FindAll[T any](query *gorm.DB, resource string) ([]T, error) {
-	var rows []T
-	if err := query.Find(&rows).Error; err != nil {
+	rows, err := database.FindRows[T](query)
+	if err != nil {
 		return nil, fmt.Errorf("find %s: %w", resource, err)
 	}
 	return rows, nil

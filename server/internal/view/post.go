@@ -11,6 +11,7 @@ import (
 	"peaberry/internal/visibility"
 )
 
+// Post.ScanRow reads these columns by position.
 // is_liked avoids EXISTS, for which PostgreSQL would read every like that the viewer ever gave.
 const postColumns = `posts.id, posts.type, posts.text, posts.like_count, posts.comment_count,
 	posts.status, posts.moderation, posts.withdrawn_at IS NOT NULL AS is_withdrawn, posts.created_at,
@@ -43,10 +44,10 @@ type Post struct {
 	IsWithdrawn  bool
 	IsLiked      bool
 	CreatedAt    time.Time
-	Author       User   `gorm:"embedded"`
-	Photo        Photo  `gorm:"embedded"`
-	Brew         Brew   `gorm:"embedded"`
-	Coffee       Coffee `gorm:"embedded"`
+	Author       User
+	Photo        Photo
+	Brew         Brew
+	Coffee       Coffee
 }
 
 // PostOrder lists posts newest first.

@@ -34,12 +34,14 @@ func TestReadsUseAFixedNumberOfStatements(t *testing.T) {
 		curator.AddComment(t, sample.ID)
 	}
 	statementCount := 0
-	require.NoError(t, server.DB.Callback().Query().After("gorm:query").Register("count", func(statement *gorm.DB) {
+	recordStatement := func(statement *gorm.DB) {
 		// GORM builds a subquery by running it dry.
 		if !statement.DryRun {
 			statementCount++
 		}
-	}))
+	}
+	require.NoError(t, server.DB.Callback().Query().After("gorm:query").Register("count", recordStatement))
+	require.NoError(t, server.DB.Callback().Row().After("gorm:row").Register("count", recordStatement))
 	// countStatements takes the results of a read and returns the statements since its last call.
 	countStatements := func(_ any, err error) (count int) {
 		require.NoError(t, err)
