@@ -14,7 +14,6 @@ import (
 
 	"peaberry/api"
 	"peaberry/internal/apperror"
-	"peaberry/internal/database"
 	"peaberry/internal/model"
 )
 
@@ -115,7 +114,7 @@ func FindPage[T Item](query *gorm.DB, order Order, cursor Cursor) (Page[T], erro
 		query = query.Where(order.IDColumn+" <> ALL (?)", model.IDArray(cursor.ExcludedIDs))
 	}
 
-	items, err := database.FindRows[T](query.Order(order.String()).Limit(PageSize + 1))
+	items, err := model.FindRows[T](query.Order(order.String()).Limit(PageSize + 1))
 	if err != nil {
 		return Page[T]{}, fmt.Errorf("find page ordered by %s: %w", order.TimeColumn, err)
 	}

@@ -6,7 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"peaberry/internal/apperror"
-	"peaberry/internal/database"
+	"peaberry/internal/model"
 )
 
 // FindOne returns the row of query. Without one it returns a not-found error that names only
@@ -25,7 +25,7 @@ func FindOne[T any](query *gorm.DB, resource string) (T, error) {
 
 // FindAll returns the rows of query. Its error names resource.
 func FindAll[T any](query *gorm.DB, resource string) ([]T, error) {
-	rows, err := database.FindRows[T](query)
+	rows, err := model.FindRows[T](query)
 	if err != nil {
 		return nil, fmt.Errorf("find %s: %w", resource, err)
 	}
