@@ -23,5 +23,5 @@ func TestPostHasTheSameBrewAndCoffeeAsTheProfile(t *testing.T) {
 	post := author.PublishPost(t, apitest.BuildExperiencePost(brew.ID))
 
 	profile := apitest.Must(author.ListUserBrewsWithResponse(t.Context(), author.ID, nil)).JSON200
-	assert.Equal(t, profile.Brews, []api.PublicBrew{*post.Brew})
+	assert.Equal(t, []api.PublicBrew{*post.Brew}, profile.Brews)
 }
