@@ -15,7 +15,7 @@ const (
 	// A box that is this much taller than wide holds text that runs along its height.
 	minLineAspectRatio = 1.5
 	// Text that reads at this mean confidence is not upside down.
-	uprightConfidence = 0.92
+	uprightConfidence = 0.88
 	// directionProbeCount is the number of boxes that decide the reading direction of all.
 	directionProbeCount = 3
 )
@@ -69,12 +69,12 @@ func (e *Engine) recognizeInSharedDirection(ctx context.Context, source *image.R
 	if err != nil {
 		return nil, err
 	}
-	slices.SortStableFunc(lines, func(a, b Line) int { return cmp.Compare(b.Box.Width, a.Box.Width) })
-	probes := lines[:min(len(lines), directionProbeCount)]
-	if !slices.ContainsFunc(probes, func(line Line) bool { return line.Confidence < uprightConfidence }) {
+	if areLegible(lines) {
 		return lines, nil
 	}
 
+	slices.SortStableFunc(lines, func(a, b Line) int { return cmp.Compare(b.Box.Width, a.Box.Width) })
+	probes := lines[:min(len(lines), directionProbeCount)]
 	probeBoxes := make([]Box, len(probes))
 	for index, probe := range probes {
 		probeBoxes[index] = probe.Box.reverse()
@@ -94,6 +94,15 @@ func (e *Engine) recognizeInSharedDirection(ctx context.Context, source *image.R
 		return lines, nil
 	}
 	return reversedLines, nil
+}
+
+// areLegible weights each line by its width, because the model reads few characters of inverted text.
+func areLegible(lines []Line) bool {
+	margin := 0.0
+	for _, line := range lines {
+		margin += (line.Confidence - uprightConfidence) * line.Box.Width
+	}
+	return margin >= 0
 }
 
 func reverseBoxes(boxes []Box) []Box {

@@ -15,6 +15,8 @@ const (
 	headingCount           = 6
 	headingRetryConfidence = 0.97
 	bodyRetryConfidence    = 0.88
+	// A longer line is a sentence, which costs the most time and rarely holds a field.
+	maxRetryAspectRatio = 20
 )
 
 // retryUncertainLines reads lines of low confidence again in other ways and keeps the best reading of each.
@@ -43,7 +45,7 @@ func listRetries(line Line, isHeading bool) []attempt {
 	tight, loose := line.Box, line.Box
 	tight.Height *= 0.75
 	loose.Height *= 1.2
-	if line.Confidence < bodyRetryConfidence {
+	if line.Confidence < bodyRetryConfidence && line.Box.Width <= maxRetryAspectRatio*line.Box.Height {
 		// Condensed type has too few time steps per character, and small print may have lost its ascenders.
 		retries = append(retries, attempt{line.Box, 1.6}, attempt{loose, 1})
 	}
