@@ -17,6 +17,7 @@ const MaxImageBytes = 5 << 20
 
 const (
 	maxImagePixels    = 25_000_000
+	largeImagePixels  = 8_000_000
 	maxStoredSidePx   = 1600
 	storedJPEGQuality = 80
 )
@@ -24,7 +25,8 @@ const (
 // JPEG is an uploaded file whose size and header are valid. Only ValidateJPEG creates one, so
 // nothing is decoded before its dimensions are checked.
 type JPEG struct {
-	data []byte
+	data       []byte
+	pixelCount int
 }
 
 // ValidateJPEG checks the size, format and dimensions of data without decoding its pixels.
@@ -37,21 +39,21 @@ func ValidateJPEG(data []byte) (JPEG, error) {
 	if err != nil || header.Width == 0 || header.Height == 0 {
 		return JPEG{}, apperror.New(api.ErrorCodeImageInvalid, "image of %d bytes has no valid JPEG header", len(data))
 	}
-	if header.Width*header.Height > maxImagePixels {
+	pixelCount := header.Width * header.Height
+	if pixelCount > maxImagePixels {
 		return JPEG{}, apperror.New(api.ErrorCodeImageTooManyPixels,
 			"image dimensions %dx%d exceed maxImagePixels %d", header.Width, header.Height, maxImagePixels)
 	}
-	return JPEG{data: data}, nil
+	return JPEG{data: data, pixelCount: pixelCount}, nil
 }
 
-// Decode returns the pixels with the EXIF orientation applied. It can allocate hundreds of
-// megabytes, so callers bound their concurrency.
-func (j JPEG) Decode() (image.Image, error) {
+// decode can allocate hundreds of megabytes before it reduces the photo to the stored size.
+func (j JPEG) decode() (image.Image, error) {
 	photo, err := imaging.Decode(bytes.NewReader(j.data), imaging.AutoOrientation(true))
 	if err != nil {
 		return nil, apperror.New(api.ErrorCodeImageInvalid, "image data is truncated or corrupt: %v", err)
 	}
-	return photo, nil
+	return fitStoredSize(photo), nil
 }
 
 func fitStoredSize(photo image.Image) image.Image {

@@ -9,6 +9,7 @@ import (
 	"image"
 	"os"
 	"path/filepath"
+	"runtime"
 	"strings"
 	"time"
 
@@ -54,21 +55,35 @@ func (s *Service) Upload(ctx context.Context, ownerID uuid.UUID, data []byte) (m
 	if err := uploadAction.Consume(s.db.WithContext(ctx), ownerID.String()); err != nil {
 		return model.Media{}, err
 	}
-	if err := s.decodes.Acquire(ctx, 1); err != nil {
-		return model.Media{}, fmt.Errorf("wait to decode image: %w", err)
-	}
-	defer s.decodes.Release(1)
-
-	photo, err := upload.Decode()
+	photo, err := s.Decode(ctx, upload)
 	if err != nil {
 		return model.Media{}, err
 	}
 	return s.Save(ctx, ownerID, photo)
 }
 
-// Save stores a decoded photo under a random key, at most 1,600 px on its longer side.
+// Decode returns the pixels of upload with the EXIF orientation applied, at most 1,600 px on the longer side.
+// An image above largeImagePixels is decoded alone, so that only one is in memory at full size.
+func (s *Service) Decode(ctx context.Context, upload JPEG) (image.Image, error) {
+	isLarge, weight := upload.pixelCount > largeImagePixels, int64(1)
+	if isLarge {
+		weight = maxConcurrentDecodes
+	}
+	if err := s.decodes.Acquire(ctx, weight); err != nil {
+		return nil, fmt.Errorf("wait to decode image: %w", err)
+	}
+	defer s.decodes.Release(weight)
+
+	photo, err := upload.decode()
+	if isLarge {
+		// Otherwise the full-size pixels set the next heap goal, and the heap grows to twice their size.
+		runtime.GC()
+	}
+	return photo, err
+}
+
+// Save stores a photo from Decode under a random key.
 func (s *Service) Save(ctx context.Context, ownerID uuid.UUID, photo image.Image) (model.Media, error) {
-	photo = fitStoredSize(photo)
 	encoded, err := encodeJPEG(photo)
 	if err != nil {
 		return model.Media{}, err

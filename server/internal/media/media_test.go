@@ -67,6 +67,18 @@ func TestUploadShrinksPhotoTo1600Pixels(t *testing.T) {
 	assert.Equal(t, image.Pt(1600, 50), decodeSize(uploadAndDownload(t, apitest.BuildJPEG(t, 3200, 100))))
 }
 
+func TestDecodeShrinksConsecutiveLargePhotos(t *testing.T) {
+	t.Parallel()
+	service := apitest.Must(media.NewService(nil, t.TempDir()))
+	upload := apitest.Must(media.ValidateJPEG(apitest.EncodeJPEG(t, image.NewGray(image.Rect(0, 0, 8000, 1005)))))
+
+	for range 2 {
+		actual := apitest.Must(service.Decode(t.Context(), upload))
+
+		assert.Equal(t, image.Pt(1600, 201), actual.Bounds().Size())
+	}
+}
+
 func TestUploadAppliesEXIFOrientation(t *testing.T) {
 	t.Parallel()
 

@@ -103,7 +103,7 @@ func (s *Service) runJob(ctx context.Context, viewer visibility.Viewer, request 
 }
 
 func (s *Service) recognize(ctx context.Context, viewer visibility.Viewer, upload media.JPEG, request Request) (Result, error) {
-	photo, err := upload.Decode()
+	photo, err := s.media.Decode(ctx, upload)
 	if err != nil {
 		return Result{}, err
 	}
