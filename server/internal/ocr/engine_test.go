@@ -45,15 +45,17 @@ func readTexts(t *testing.T, photo image.Image) []string {
 func TestReadLinesReturnsTheTextInReadingOrderAtAnyRotation(t *testing.T) {
 	t.Parallel()
 	label := drawLabel(t)
-	for name, degrees := range map[string]float64{"upright": 0, "tilted": 20, "on its left side": 90, "upside down": 180, "on its right side": 270} {
+	rotations := map[string]float64{"upright": 0, "tilted": 20, "on its left side": 90, "upside down": 180, "on its right side": 270}
+	for name, degrees := range rotations {
 		assert.Equal(t, labelTexts, readTexts(t, imaging.Rotate(label, degrees, label.At(0, 0))), name)
 	}
 }
 
 func TestBoxHeightsAreProportionalToTheTypeSize(t *testing.T) {
 	t.Parallel()
+	label := ocrtest.DrawLabel(t, ocrtest.TextLine{Text: "KARIMU", FontSizePx: 90}, ocrtest.TextLine{Text: "KARIMU", FontSizePx: 30})
 
-	lines := readLines(t, ocrtest.DrawLabel(t, ocrtest.TextLine{Text: "KARIMU", FontSizePx: 90}, ocrtest.TextLine{Text: "KARIMU", FontSizePx: 30}))
+	lines := readLines(t, label)
 
 	require.Len(t, lines, 2)
 	assert.InEpsilon(t, 3, lines[0].Box.Height/lines[1].Box.Height, 0.15)

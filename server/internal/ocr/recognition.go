@@ -1,8 +1,10 @@
 package ocr
 
 import (
+	"cmp"
 	"context"
 	"image"
+	"slices"
 	"unicode"
 
 	"golang.org/x/sync/errgroup"
@@ -41,7 +43,8 @@ func (e *Engine) runAttempts(ctx context.Context, source *image.RGBA, attempts [
 	lines := make([]Line, len(attempts))
 	group, groupContext := errgroup.WithContext(ctx)
 	group.SetLimit(ThreadsPerImage)
-	for index, current := range attempts {
+	for _, index := range listIndexesByWidthDescending(attempts) {
+		current := attempts[index]
 		group.Go(func() error {
 			crop := cropBox(source, current.box, computeCropWidth(current.box, current.stretch))
 			input := buildImageTensor(crop.Pix, crop.Rect.Size(), recognitionNormalization)
@@ -52,6 +55,16 @@ func (e *Engine) runAttempts(ctx context.Context, source *image.RGBA, attempts [
 		})
 	}
 	return lines, group.Wait()
+}
+
+// listIndexesByWidthDescending puts the narrowest crops last, so that all threads finish at about the same time.
+func listIndexesByWidthDescending(attempts []attempt) []int {
+	indexes, widths := make([]int, len(attempts)), make([]int, len(attempts))
+	for index, current := range attempts {
+		indexes[index], widths[index] = index, computeCropWidth(current.box, current.stretch)
+	}
+	slices.SortFunc(indexes, func(a, b int) int { return cmp.Compare(widths[b], widths[a]) })
+	return indexes
 }
 
 func computeCropWidth(box Box, stretch float64) int {

@@ -15,8 +15,8 @@ const (
 	headingCount           = 6
 	headingRetryConfidence = 0.97
 	bodyRetryConfidence    = 0.88
-	// A longer line is a sentence, which costs the most time and rarely holds a field.
-	maxRetryAspectRatio = 20
+	// A longer line costs the most time to read again and rarely holds a name.
+	maxRetryAspectRatio = 10
 )
 
 // retryUncertainLines reads lines of low confidence again in other ways and keeps the best reading of each.
@@ -41,11 +41,14 @@ func (e *Engine) retryUncertainLines(ctx context.Context, source *image.RGBA, li
 }
 
 func listRetries(line Line, isHeading bool) []attempt {
+	if line.Box.Width > maxRetryAspectRatio*line.Box.Height {
+		return nil
+	}
 	var retries []attempt
 	tight, loose := line.Box, line.Box
 	tight.Height *= 0.75
 	loose.Height *= 1.2
-	if line.Confidence < bodyRetryConfidence && line.Box.Width <= maxRetryAspectRatio*line.Box.Height {
+	if line.Confidence < bodyRetryConfidence {
 		// Condensed type has too few time steps per character, and small print may have lost its ascenders.
 		retries = append(retries, attempt{line.Box, 1.6}, attempt{loose, 1})
 	}
