@@ -62,6 +62,29 @@ func applyKnownRoasters(candidates []candidate, rows []*row, names []string) []c
 	return candidates
 }
 
+// completePartialRoasters adds a candidate for each of names whose start or end OCR may have missed.
+func completePartialRoasters(candidates []candidate, names []string) []candidate {
+	knownNames := prepareKnownNames(names, tokenList.getRoasterStem)
+	for _, c := range candidates {
+		if c.isKnown || !c.tokens.hasUnknownWord() {
+			continue
+		}
+		for _, known := range knownNames {
+			if known.hasPart(c.stem) {
+				completed := candidate{phrase: c.phrase, name: known.name, stem: known.stem, score: c.score + partialRoasterWeight}
+				candidates = append(candidates, completed)
+			}
+		}
+	}
+	return candidates
+}
+
+// hasPart reports whether stem is the start or the end of the name, and at least half of it.
+func (k knownName) hasPart(stem string) bool {
+	isLongEnough := len(stem) >= minFuzzyNameLength && 2*len(stem) >= len(k.stem)
+	return isLongEnough && (strings.HasPrefix(k.stem, stem) || strings.HasSuffix(k.stem, stem))
+}
+
 // applyKnownBeanNames compares whole names, because a roaster's coffees may differ only in process or grade.
 func applyKnownBeanNames(candidates []candidate, names []string) []candidate {
 	applyKnownNames(candidates, prepareKnownNames(names, tokenList.joinFolded), tokenList.joinFolded, knownBeanNameWeight)
@@ -78,6 +101,7 @@ func applyKnownNames(candidates []candidate, knownNames []knownName, getStem fun
 				c.name, c.stem, bestSimilarity = known.name, known.stem, similarity
 			}
 		}
+		c.isKnown = bestSimilarity > 0
 		c.score += weight * bestSimilarity * bestSimilarity
 	}
 }

@@ -39,9 +39,9 @@ func TestKnownBeanNameCorrection(t *testing.T) {
 		"another grade":         {"KARIMU AB", "Karimu AA", "Karimu AB"},
 		"another lot number":    {"KIGEMBE 12", "Kigembe 13", "Kigembe 12"},
 	} {
-		label := labelparser.Parse(stackLines(buildHeading("GABLE ROASTERS"), buildGap(), buildHeading(testCase.printed), buildBody("Kenya")))
+		lines := stackLines(buildHeading("GABLE ROASTERS"), buildGap(), buildHeading(testCase.printed), buildBody("Kenya"))
 
-		actual := label.Extract(labelparser.Options{KnownBeanNames: []string{testCase.known}})
+		actual := labelparser.Parse(lines).Extract(labelparser.Options{KnownBeanNames: []string{testCase.known}})
 
 		assert.Equal(t, testCase.expected, getFilledValue(actual.BeanName), name)
 	}
@@ -54,4 +54,28 @@ func TestKnownRoasterDecidesWhichHeadingIsTheBeanName(t *testing.T) {
 	actual := label.Extract(labelparser.Options{KnownRoasters: []string{"Fernhollow"}})
 
 	assert.Equal(t, "Quillon", getFilledValue(actual.BeanName))
+}
+
+func TestKnownBeanNameConfirmsABarelyLegibleOne(t *testing.T) {
+	t.Parallel()
+	label := labelparser.Parse(stackLines(buildHeading("GABLE ROASTERS"), buildGap(), setConfidence(buildHeading("KARIMV"), 0.8)))
+
+	actual := label.Extract(labelparser.Options{KnownBeanNames: []string{"Karimu"}})
+
+	assert.Equal(t, "Karimu", getFilledValue(actual.BeanName))
+}
+
+func TestOwnRoasterCompletesAPartialLogo(t *testing.T) {
+	t.Parallel()
+	label := labelparser.Parse(stackLines(buildHeading("QUILLON"), buildGap(), buildHeading("KARIMU"), buildBody("Kenya")))
+	for name, testCase := range map[string]struct{ own, expected string }{
+		"a missing last word":  {"Quillon Bay Roasters", "Quillon Bay Roasters"},
+		"a missing first word": {"Old Quillon", "Old Quillon"},
+		"less than half":       {"Quillon Fernhollow", "Quillon"},
+	} {
+		actual := label.Extract(labelparser.Options{OwnRoasters: []string{testCase.own}})
+
+		assert.Equal(t, testCase.expected, getFilledValue(actual.Roaster), name)
+		assert.Contains(t, actual.RoasterCandidates, "Quillon", name)
+	}
 }

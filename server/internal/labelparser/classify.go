@@ -26,7 +26,8 @@ const (
 
 var (
 	domainPattern = regexp.MustCompile(`(?i)(?:www[. ]?)?([a-z0-9][a-z0-9-]{2,})\.` +
-		`(coffee|cafe|com|co|net|org|shop|store|eu|us|ca|uk|ie|de|at|ch|fr|be|nl|es|pt|it|dk|se|no|fi|pl|cz|sk|hu|ro|lt|lv|ee|gr|in|id|jp|kr|sg|au|nz|br|mx)\b`)
+		`(coffee|cafe|com|co|net|org|shop|store|` +
+		`eu|us|ca|uk|ie|de|at|ch|fr|be|nl|es|pt|it|dk|se|no|fi|pl|cz|sk|hu|ro|lt|lv|ee|gr|in|id|jp|kr|sg|au|nz|br|mx)\b`)
 	// These two have an empty group in place of the top-level domain.
 	wwwPattern    = regexp.MustCompile(`(?i)\bwww[. ]([a-z0-9-]{3,})()`)
 	handlePattern = regexp.MustCompile(`(?i)@ ?([a-z][a-z0-9_.]{3,})()`)

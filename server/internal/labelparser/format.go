@@ -30,7 +30,7 @@ func formatRoasterName(p phrase) string {
 }
 
 func formatBeanName(p phrase) string {
-	return formatName(slices.Concat(p.findCountryPrefix(), p.tokens, p.findBeanSuffix()))
+	return formatName(slices.Concat(p.findCountryPrefix(), p.findBeanPrefix(), p.tokens, p.findBeanSuffix()))
 }
 
 // findCountryPrefix returns the country printed before a name that is only a region, a variety or a grade.
@@ -47,11 +47,28 @@ func (p phrase) findCountryPrefix() tokenList {
 	return nil
 }
 
+// findBeanPrefix returns a word such as "Espresso" or "Finca" that starts a one-word name in a row of its own.
+func (p phrase) findBeanPrefix() tokenList {
+	first := p.getFirstRow()
+	if len(p.rows) > 1 || len(first.tokens) > 1 || !p.tokens.hasUnknownWord() || first.above == nil || !canStack(first.above, first) {
+		return nil
+	}
+	// In smaller type, a word such as "Espresso" only states the brewing method.
+	isNamePart := first.above.Box.Height >= first.Box.Height || first.above.tokens.hasCategory(categoryFarmWord)
+	if isNamePart && first.above.isBeanAffix() {
+		return first.above.tokens
+	}
+	return nil
+}
+
+func (r *row) isBeanAffix() bool {
+	return len(strings.Fields(r.Text)) == 1 && r.tokens.hasOnlyCategory(categoryProductWord, categoryFarmWord)
+}
+
 // findBeanSuffix returns a word such as "Blend" or "Estate" that ends the name in a row of its own.
 func (p phrase) findBeanSuffix() tokenList {
 	last := p.getLastRow()
-	if canStack(last, last.below) && len(strings.Fields(last.below.Text)) == 1 &&
-		last.below.tokens.hasOnlyCategory(categoryProductWord, categoryFarmWord) && !last.below.tokens.hasCategory(categoryGenericWord) {
+	if canStack(last, last.below) && last.below.isBeanAffix() && !last.below.tokens.hasCategory(categoryGenericWord) {
 		return last.below.tokens
 	}
 	return nil
@@ -77,7 +94,8 @@ func formatName(tokens tokenList) string {
 
 func formatToken(t *token) string {
 	for _, candidate := range t.terms {
-		isCertain := len(t.folded) >= minClearLengthForOneEdit || t.folded == foldText(candidate.spelling) || t.hasCategory(frequentCategories...)
+		isExact := t.folded == foldText(candidate.spelling)
+		isCertain := isExact || len(t.folded) >= minClearLengthForOneEdit || t.hasCategory(frequentCategories...)
 		if isCertain && slices.Contains(respelledCategories, candidate.category) {
 			return candidate.spelling
 		}

@@ -68,7 +68,7 @@ func (t *token) getKeyField() labelField {
 }
 
 // markKeys tells keys from the same words inside a name or a sentence. A key has a colon, stands
-// alone, starts its row, or follows another key in its row.
+// alone, starts its row, or follows another key in its row. "Roasted in" is a key in any position.
 func markKeys(current *row) {
 	hasOnlyKeys := current.tokens.hasOnlyCategory(categoryKey) && !current.isDisplayType
 	hasEarlierKey := false
@@ -78,7 +78,7 @@ func markKeys(current *row) {
 		if index+1 < len(current.tokens) {
 			hasColon = strings.Contains(current.tokens[index+1].separator, ":")
 		}
-		isInKeyPosition := index == 0 || hasEarlierKey || t.startsSegment()
+		isInKeyPosition := index == 0 || hasEarlierKey || t.startsSegment() || t.getKeyField() == fieldRoastLocation
 		if isListed {
 			t.isKey = hasColon || hasOnlyKeys || (isInKeyPosition && !key.isAmbiguous)
 		} else {
@@ -94,7 +94,8 @@ func findValueRow(keyRow *row) *row {
 	hasValueRight := keyRow.isWithin(keyRow.right, maxValueGapRight) && canBeValue(keyRow.right)
 	hasValueBelow := keyRow.isWithin(keyRow.below, maxValueGapBelow) && canBeValue(keyRow.below)
 	if hasValueRight && hasValueBelow {
-		hasValueRight = measureDistance(keyRow.Box, keyRow.right.Box)/maxValueGapRight < measureDistance(keyRow.Box, keyRow.below.Box)/maxValueGapBelow
+		gapRight, gapBelow := measureDistance(keyRow.Box, keyRow.right.Box), measureDistance(keyRow.Box, keyRow.below.Box)
+		hasValueRight = gapRight/maxValueGapRight < gapBelow/maxValueGapBelow
 	}
 	switch {
 	case hasValueRight:

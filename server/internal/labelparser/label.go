@@ -8,7 +8,6 @@ package labelparser
 import (
 	"slices"
 	"time"
-	"unicode"
 )
 
 // MinConfidence is the confidence from which a value is reliable enough to fill in.
@@ -43,6 +42,9 @@ type Options struct {
 	// KnownRoasters and KnownBeanNames correct misread names. An earlier entry wins a tie.
 	KnownRoasters  []string
 	KnownBeanNames []string
+	// OwnRoasters are the known roasters of the user's own bags. Only they complete a partial name,
+	// because in a large catalog most names are the start or the end of another one.
+	OwnRoasters []string
 }
 
 // Field is the best reading of one field. Its Confidence is 0 when the label has none.
@@ -92,7 +94,7 @@ func Parse(lines []Line) Label {
 func (l Label) HasText() bool {
 	const minConfidence, minCharacterCount = 0.8, 3
 	return slices.ContainsFunc(l.rows, func(r *row) bool {
-		return r.Confidence >= minConfidence && countRunes(r.Text, unicode.IsLetter)+countRunes(r.Text, unicode.IsDigit) >= minCharacterCount
+		return r.Confidence >= minConfidence && countAlphanumerics(r.Text) >= minCharacterCount
 	})
 }
 

@@ -5,7 +5,6 @@ import (
 	"math"
 	"slices"
 	"strings"
-	"unicode"
 )
 
 // Gaps are in multiples of the type height.
@@ -70,7 +69,7 @@ func sortByHeightDescending(rows []*row) []*row {
 
 // isStrayCharacter is true for the single letter or digit that OCR reads in an ornament.
 func isStrayCharacter(lineText string) bool {
-	return countRunes(lineText, unicode.IsLetter)+countRunes(lineText, unicode.IsDigit) == 1
+	return countAlphanumerics(lineText) == 1
 }
 
 // joinAdjacentLines rejoins the words of one printed line that OCR reported separately.

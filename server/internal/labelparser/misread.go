@@ -1,6 +1,7 @@
 package labelparser
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 )
@@ -27,6 +28,8 @@ const (
 var (
 	// logoWords are set so small in logos that they are misread more than any other words.
 	logoWords = []string{"coffee", "roasters"}
+	// partialCoffeePattern matches "coffee" where a fold or the edge of the photo hides a letter or two.
+	partialCoffeePattern = regexp.MustCompile(`^(?:cof+e+|coff|o?ffee)$`)
 	// frequentCategories are on most bags, so a near miss is more likely one of them than a name.
 	frequentCategories = []category{categoryCountry, categoryProcess, categoryRoasterWord, categoryCompanyWord}
 )
@@ -35,6 +38,9 @@ var (
 // The lower lineConfidence is, the more errors it allows.
 func findMisreadTerms(words tokenList, lineConfidence float64) []term {
 	folded := words.joinFolded()
+	if len(words) == 1 && partialCoffeePattern.MatchString(folded) {
+		return findTerms("coffee")
+	}
 	isLegible := lineConfidence >= legibleConfidence
 	if lineConfidence >= certainConfidence || len(folded) < minLengthForOneEdit || (isLegible && len(folded) == minLengthForOneEdit) {
 		return nil

@@ -87,7 +87,8 @@ func listSegments(current *row) []tokenList {
 func isNameBoundary(preceding tokenList, next *token) bool {
 	previous := preceding[len(preceding)-1]
 	isAbbreviation := strings.TrimSpace(next.separator) == "." && len(previous.folded) <= 2
-	endsRoasterName := len(preceding) > 1 && previous.hasCategory(categoryRoasterWord, categoryCompanyWord) && !next.hasCategory(categoryRoasterWord, categoryCompanyWord)
+	endsRoasterName := len(preceding) > 1 && previous.hasCategory(categoryRoasterWord, categoryCompanyWord) &&
+		!next.hasCategory(categoryRoasterWord, categoryCompanyWord)
 	return previous.isKey || endsRoasterName || next.folded == "by" || (next.startsSegment() && !isAbbreviation)
 }
 
@@ -138,8 +139,8 @@ func canBeName(p phrase) bool {
 	isFarmAsOrigin := (field == fieldOrigin || field == fieldRegion) && p.tokens.hasUnknownWord()
 	hasNameField := (slices.Contains(nameFields, field) || isFarmAsOrigin) && len(p.tokens.selectField(field)) == len(p.tokens)
 	hasWord := slices.ContainsFunc(p.tokens, func(t *token) bool {
-		return t.hasCategory(categoryProductWord) || (!t.isNumeric() && !t.hasCategory(
-			categoryRoasterWord, categoryCompanyWord, categoryConnector, categoryUnit, categoryGenericWord, categorySentenceWord, categoryMonth))
+		return t.hasCategory(categoryProductWord) || (!t.isNumeric() && !t.hasCategory(categoryRoasterWord, categoryCompanyWord,
+			categoryConnector, categoryUnit, categoryGenericWord, categorySentenceWord, categoryMonth))
 	})
 	hasNumberAsName := p.tokens[0].isNumeric() && p.tokens[1:].isBusinessSuffix()
 	isBareDetail := len(p.tokens) == 1 && !p.getFirstRow().isDisplayType &&
@@ -159,6 +160,7 @@ func (l tokenList) getRoasterStem() string {
 
 // getBeanStem returns what identifies a coffee: "Kenya Karimu AA Washed" and "Karimu" share a stem.
 func (l tokenList) getBeanStem() string {
-	core := l.removeCategory(categoryCountry, categoryProcess, categoryRoastLevel, categoryGenericWord, categoryConnector, categoryCompanyWord)
+	core := l.removeCategory(
+		categoryCountry, categoryProcess, categoryRoastLevel, categoryGenericWord, categoryConnector, categoryCompanyWord)
 	return cmp.Or(core.removeCategory(categoryVariety, categoryProductWord, categoryRegion).joinFolded(), core.joinFolded(), l.joinFolded())
 }

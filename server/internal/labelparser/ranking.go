@@ -16,6 +16,8 @@ const (
 	// The bean name's probability is raised to this power, because it understates how often the best
 	// reading is right: a bag often has several acceptable names, such as its farm and its grower.
 	beanNameCalibration = 0.55
+	// Below this OCR confidence, a word that no vocabulary or catalog confirms is usually misspelled.
+	minSpellingConfidence = 0.85
 )
 
 // candidate is a phrase in the role of the roaster or of the bean name.
@@ -25,11 +27,20 @@ type candidate struct {
 	// stem is equal for candidates that are spellings of one name.
 	stem  string
 	score float64
+	// isKnown is true when name comes from the catalog.
+	isKnown bool
+}
+
+func (c candidate) hasReliableSpelling() bool {
+	return c.isKnown || !c.tokens.hasUnknownWord() || !slices.ContainsFunc(c.rows, func(r *row) bool {
+		return r.Confidence < minSpellingConfidence && r.tokens.hasUnknownWord()
+	})
 }
 
 // rankNames returns the readings of the roaster and of the bean name, best first.
 func (l Label) rankNames(options Options) (roasters, beanNames []Field[string]) {
-	roasterCandidates := selectTopCandidates(applyKnownRoasters(slices.Clone(l.roasters), l.rows, options.KnownRoasters))
+	roasterCandidates := applyKnownRoasters(slices.Clone(l.roasters), l.rows, options.KnownRoasters)
+	roasterCandidates = selectTopCandidates(completePartialRoasters(roasterCandidates, options.OwnRoasters))
 	beanCandidates := selectTopCandidates(applyKnownBeanNames(slices.Clone(l.beanNames), options.KnownBeanNames))
 
 	// A pair is as likely as the product of its odds, unless both names would use the same words.
@@ -48,17 +59,26 @@ func (l Label) rankNames(options Options) (roasters, beanNames []Field[string]) 
 	}
 	beanNames = listReadings(beanCandidates, beanOdds, totalOdds)
 	for index, reading := range beanNames {
-		beanNames[index].Confidence = math.Pow(reading.Confidence, beanNameCalibration)
+		beanNames[index].Confidence = calibrateBeanName(reading, beanCandidates)
 	}
 	return listReadings(roasterCandidates, roasterOdds, totalOdds), beanNames
+}
+
+// calibrateBeanName converts the probability of reading, a name among candidates, to its confidence.
+func calibrateBeanName(reading Field[string], candidates []candidate) float64 {
+	confidence := math.Pow(reading.Confidence, beanNameCalibration)
+	if slices.ContainsFunc(candidates, func(c candidate) bool { return c.name == reading.Value && c.hasReliableSpelling() }) {
+		return confidence
+	}
+	return min(confidence, confidenceDoubtful)
 }
 
 func scoreCandidates(rows []*row) (roasters, beanNames []candidate) {
 	phrases := listPhrases(rows)
 	label := newNameContext(rows, phrases)
 	for _, p := range phrases {
-		roaster := candidate{p, formatRoasterName(p), p.tokens.getRoasterStem(), roasterBaseScore}
-		beanName := candidate{p, formatBeanName(p), p.tokens.getBeanStem(), beanNameBaseScore}
+		roaster := candidate{phrase: p, name: formatRoasterName(p), stem: p.tokens.getRoasterStem(), score: roasterBaseScore}
+		beanName := candidate{phrase: p, name: formatBeanName(p), stem: p.tokens.getBeanStem(), score: beanNameBaseScore}
 		for _, s := range signals {
 			value := s.measure(p, label)
 			roaster.score += s.roasterWeight * value
@@ -75,8 +95,10 @@ func selectTopCandidates(candidates []candidate) []candidate {
 	return candidates[:min(len(candidates), maxRankedCount)]
 }
 
+// areInConflict reports whether the bean name is the roaster's words or a copy of them, possibly misread.
 func areInConflict(roaster, beanName candidate) bool {
-	return roaster.overlaps(beanName.phrase) || (roaster.stem != "" && roaster.stem == beanName.stem)
+	isCopy := roaster.stem != "" && computeSimilarity(roaster.stem, beanName.stem) >= minLegibleSimilarity
+	return isCopy || roaster.overlaps(beanName.phrase)
 }
 
 // listReadings returns the names of candidates, which are sorted by score, with their probabilities.
@@ -86,7 +108,8 @@ func listReadings(candidates []candidate, odds []float64, totalOdds float64) []F
 	var readings []Field[string]
 	for index, c := range candidates {
 		sum := odds[index]
-		if isBestSpelling := slices.IndexFunc(candidates, func(other candidate) bool { return other.stem == c.stem }) == index; isBestSpelling {
+		isBestSpelling := slices.IndexFunc(candidates, func(other candidate) bool { return other.stem == c.stem }) == index
+		if isBestSpelling {
 			for otherIndex := index + 1; otherIndex < len(candidates); otherIndex++ {
 				sum += measureAgreement(c, candidates[otherIndex]) * odds[otherIndex]
 			}

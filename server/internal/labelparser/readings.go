@@ -43,7 +43,8 @@ func selectBest[T any](readings []Field[T]) Field[T] {
 // Bags print such lists as scales and check boxes, and OCR does not see which entry is marked.
 func selectUnrivaled[T comparable](readings []Field[T]) Field[T] {
 	best := selectBest(readings)
-	if slices.ContainsFunc(readings, func(other Field[T]) bool { return other.Confidence == best.Confidence && other.Value != best.Value }) {
+	isRival := func(other Field[T]) bool { return other.Confidence == best.Confidence && other.Value != best.Value }
+	if slices.ContainsFunc(readings, isRival) {
 		best.Confidence = min(best.Confidence, confidenceDoubtful)
 	}
 	return best

@@ -16,8 +16,9 @@ const (
 
 // The weights of a name's similarity to one in the catalog.
 const (
-	knownRoasterWeight  = 9.0
-	knownBeanNameWeight = 6.0
+	knownRoasterWeight   = 9.0
+	knownBeanNameWeight  = 6.0
+	partialRoasterWeight = 1.0
 )
 
 // signals lists each measure with its weight for the roaster and its weight for the bean name.
@@ -80,21 +81,18 @@ var signals = []signal{
 	{measureByline, -1.5, -3.7},
 	{measureLocationList, -1, -1.1},
 	{measureOnly(categoryGenericWord, categoryConnector, categoryKey), -1, -1.8},
-	{measureOnly(categoryVariety, categoryProcess), -1, -0.6},
 	{measureOnly(categoryCountry), -1.3, -1.6},
 	{measureCategory(categoryRoasterWord), 4.7, -5},
 	{measureCategory(categoryCompanyWord), -0.4, -1.3},
 	{measureCategory(categoryCountry), -3.9, -0.2},
 	{measureCategory(categoryRegion), -2.5, -0.1},
 	{measureCategory(categoryVariety), -3, 0.7},
-	{measureCategory(categoryProcess), -3, -0.3},
 	{measureCategory(categoryFarmWord), -1.3, 1.5},
 	{measureCategory(categoryProductWord), -2, 1.9},
 	{measureCategory(categorySentenceWord), -1.9, -1.8},
 	{measureCategory(categoryGenericWord, categoryRoastLevel), -2.2, -0.2},
 	{measureShare(categoryGenericWord, categoryRoastLevel, categoryKey, categoryMonth), -2, -1.4},
 	{measureShare(categoryFlavor), -1.6, -1.2},
-	{measureShare(categoryPlace), -2, -2},
 	{measureNumericShare, -2.8, -3},
 	{measureShortness, -1.8, -2.9},
 	{measureWordiness, -2, -1},

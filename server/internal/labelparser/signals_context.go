@@ -39,7 +39,8 @@ func (p phrase) findBusinessSuffix() tokenList {
 	for range maxLogoRowCount {
 		neighbors := []*row{current.right, current.below}
 		index := slices.IndexFunc(neighbors, func(next *row) bool {
-			return current.isWithin(next, maxAdjacentGap) && next.tokens.isBusinessSuffix() && next.Box.Height < maxStackHeightRatio*p.getHeight()
+			return current.isWithin(next, maxAdjacentGap) && next.tokens.isBusinessSuffix() &&
+				next.Box.Height < maxStackHeightRatio*p.getHeight()
 		})
 		if index < 0 {
 			break
@@ -73,7 +74,7 @@ func measureAdjacentCompanyWord(p phrase, label *nameContext) float64 {
 }
 
 // isDescribedBy reports whether descriptor, a row without a name of its own, belongs to the phrase:
-// it belongs to the heading above it, or else to the nearest name.
+// it belongs to the heading above it, or else to the nearest name that no country introduces.
 func (p phrase) isDescribedBy(descriptor *row, label *nameContext) bool {
 	if descriptor.kind == kindWebAddress || slices.Contains(p.rows, descriptor) {
 		return false
@@ -87,12 +88,16 @@ func (p phrase) isDescribedBy(descriptor *row, label *nameContext) bool {
 	isUnderHeading := descriptor.isWithin(descriptor.above, maxAdjacentGap) && descriptor.above.kind == kindHeading &&
 		!isTagline(descriptor.above) && !descriptor.above.tokens.hasOnlyCategory(categoryGenericWord)
 	if descriptor.tokens[0].isUnknownWord() && len(descriptor.tokens) > 1 {
-		return isUnderHeading && descriptor.above == p.getLastRow() && descriptor.above.Box.Height > maxBlockHeightRatio*descriptor.Box.Height
+		return isUnderHeading && descriptor.above == p.getLastRow() &&
+			descriptor.above.Box.Height > maxBlockHeightRatio*descriptor.Box.Height
 	}
 	if isUnderHeading {
 		return descriptor.above == p.getLastRow()
 	}
-	nearest := findNearestRow(descriptor, label.nameRows, func(other *row) bool { return other.tokens.hasUnknownWord() })
+	nearest := findNearestRow(descriptor, label.nameRows, func(other *row) bool {
+		isUnderCountry := other.isWithin(other.above, maxBlockGap) && other.above.tokens.hasOnlyCategory(categoryCountry)
+		return other.tokens.hasUnknownWord() && !isUnderCountry && !other.tokens.hasCategory(categoryCountry)
+	})
 	return descriptor.isWithin(nearest, maxNearbyGap) && slices.Contains(p.rows, nearest)
 }
 
@@ -131,7 +136,8 @@ func measureCountryBesideName(p phrase, _ *nameContext) float64 {
 	hasName := func(r *row) bool {
 		return r.kind == kindHeading && (r.tokens.hasUnknownWord() || r.tokens.hasCategory(categoryRegion, categoryFarmWord))
 	}
-	return toUnit(p.tokens.hasOnlyCategory(categoryCountry, categoryGenericWord) && (slices.ContainsFunc(p.listAdjacentRows(), hasName) || slices.ContainsFunc(p.rows, hasName)))
+	isBesideName := slices.ContainsFunc(p.listAdjacentRows(), hasName) || slices.ContainsFunc(p.rows, hasName)
+	return toUnit(p.tokens.hasOnlyCategory(categoryCountry, categoryGenericWord) && isBesideName)
 }
 
 // measureNearbyDetails falls with the distance to the flavors, process or variety that follow the phrase.
@@ -183,7 +189,8 @@ func containsStem(outer, inner string) bool {
 // measureRepetition is 1 when another row repeats the phrase.
 func measureRepetition(p phrase, label *nameContext) float64 {
 	stem := p.tokens.getRoasterStem()
-	return toUnit(len(stem) >= minContainedStemLength && p.tokens.hasUnknownWord() && slices.ContainsFunc(label.rows, func(other *row) bool {
+	isDistinctive := len(stem) >= minContainedStemLength && p.tokens.hasUnknownWord()
+	return toUnit(isDistinctive && slices.ContainsFunc(label.rows, func(other *row) bool {
 		return other.kind != kindWebAddress && !slices.Contains(p.rows, other) && strings.Contains(other.tokens.getRoasterStem(), stem)
 	}))
 }

@@ -52,14 +52,20 @@ func measureDetailRow(p phrase, _ *nameContext) float64 {
 
 func isDetailRow(r *row) bool {
 	isList := strings.Contains(r.Text, ",")
-	return (isList || !r.tokens.hasUnknownWord()) && r.tokens.hasCategory(categoryCountry, categoryRegion, categoryVariety, categoryProcess)
+	return (isList || !r.tokens.hasUnknownWord()) && !r.endsInConnector() &&
+		r.tokens.hasCategory(categoryCountry, categoryRegion, categoryVariety, categoryProcess)
+}
+
+// endsInConnector is true for a row such as "Caturra by", which continues in the next one.
+func (r *row) endsInConnector() bool {
+	return r.tokens[len(r.tokens)-1].hasCategory(categoryConnector)
 }
 
 // measureSeparateNames is 1 for a stack of rows that each have enough words to be a name of their own.
 func measureSeparateNames(p phrase, _ *nameContext) float64 {
 	nameCount := 0
 	for _, current := range p.rows {
-		if len(current.tokens) > 1 && !current.tokens[len(current.tokens)-1].hasCategory(categoryConnector) {
+		if len(current.tokens) > 1 && !current.endsInConnector() {
 			nameCount++
 		}
 	}

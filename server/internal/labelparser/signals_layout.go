@@ -100,7 +100,8 @@ func measureIsolation(p phrase, label *nameContext) float64 {
 	isolation := 1.0
 	for _, current := range p.rows {
 		nearest := findNearestRow(current, label.rows, func(other *row) bool {
-			return !slices.Contains(p.rows, other) && !isTagline(other) && !other.tokens.hasCategory(categoryRoasterWord, categoryCompanyWord)
+			isLogoPart := isTagline(other) || other.tokens.hasCategory(categoryRoasterWord, categoryCompanyWord)
+			return !slices.Contains(p.rows, other) && !isLogoPart
 		})
 		if nearest != nil {
 			isolation = min(isolation, measureDistance(current.Box, nearest.Box)/(maxNearbyGap*nearest.Box.Height))

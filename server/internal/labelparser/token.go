@@ -110,6 +110,10 @@ func (l tokenList) joinFolded() string {
 	return builder.String()
 }
 
+func countAlphanumerics(value string) int {
+	return countRunes(value, unicode.IsLetter) + countRunes(value, unicode.IsDigit)
+}
+
 func countRunes(value string, isCounted func(rune) bool) int {
 	count := 0
 	for _, character := range value {

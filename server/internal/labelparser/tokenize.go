@@ -19,6 +19,9 @@ var (
 	wordPattern         = regexp.MustCompile(`[\p{L}\p{N}]+(?:['’][\p{L}\p{N}]+)*|&`)
 )
 
+// separableCategories hold the words that are unlikely to occur inside another word.
+var separableCategories = []category{categoryRoasterWord, categoryCompanyWord, categoryCountry, categoryKey}
+
 // tokenize splits a line into tokens and attaches the vocabulary terms that they spell.
 func tokenize(line Line) tokenList {
 	words := splitWords(joinedNumberPattern.ReplaceAllString(line.Text, "$1 $2"))
@@ -110,7 +113,7 @@ func splitJoinedWord(word *token) tokenList {
 
 func isSeparable(part *token) bool {
 	return len(part.folded) > minJoinedTermLength && slices.ContainsFunc(part.terms, func(t term) bool {
-		return !t.isAmbiguous && slices.Contains([]category{categoryRoasterWord, categoryCompanyWord, categoryCountry, categoryKey}, t.category)
+		return !t.isAmbiguous && slices.Contains(separableCategories, t.category)
 	})
 }
 

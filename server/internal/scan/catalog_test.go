@@ -36,6 +36,16 @@ func TestPublicRoasterCorrectsAMisreadCharacterAtEitherEnd(t *testing.T) {
 	}
 }
 
+func TestOnlyAnOwnRoasterCompletesAPartialLogo(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	owner, _ := publishBag(t, server, apitest.BuildBag("Quillon Bay", "Karimu"))
+	label := readLabel("QUILLON", "EL MIRADOR")
+
+	assert.Equal(t, "Quillon Bay", scanWithReader(t, server, owner, label, "").Roaster.Value)
+	assert.NotContains(t, scanWithReader(t, server, server.CreateTestUser(t), label, "").RoasterCandidates, "Quillon Bay")
+}
+
 func TestAnotherUsersPrivateBagCorrectsNothing(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -35,6 +35,7 @@ func extractFields(catalog readableCatalog, label labelparser.Label, request Req
 		Now:           time.Now(),
 		IsMonthFirst:  isMonthFirstLocale(request.Locale),
 		KnownRoasters: listRoasterNames(slices.Concat(listRoasters(coffees), publicRoasters)),
+		OwnRoasters:   listRoasterNames(listRoasters(ownCoffees)),
 	}
 
 	// Many roasters buy from the same farm, so only this roaster's coffees may correct the bean name.
