@@ -125,3 +125,18 @@ func TestVocabularyConfirmsABarelyLegibleBeanName(t *testing.T) {
 
 	assert.Equal(t, "Kirinyaga", extractBeanName(setConfidence(buildHeading("KIRINYAGA"), 0.8), buildBody("Washed")))
 }
+
+func TestHeadingThatIsRepeatedBesideTheOriginIsTheBeanName(t *testing.T) {
+	t.Parallel()
+	extractBeside := func(detail string) labelparser.Field[string] {
+		return extractColumn(
+			buildHeading("VOYAGER"), buildGap(), buildHeading("KARIMU"), buildGap(), buildGap(), buildHeading("GABLE"), buildGap(),
+			buildLine("Karimu", 10), buildLine(detail, 10),
+		).BeanName
+	}
+
+	actual := extractBeside("Nyeri")
+
+	assert.Equal(t, "Karimu", getFilledValue(actual))
+	assert.Greater(t, actual.Confidence, extractBeside("250 g").Confidence+0.05)
+}

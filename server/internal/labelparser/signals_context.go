@@ -112,11 +112,15 @@ func isTagline(r *row) bool {
 	return r.kind != kindWebAddress && (isAboutCoffee || r.tokens.hasCategory(categoryPlace) || foundingYearPattern.MatchString(r.Text))
 }
 
-func measureAdjacentOrigin(p phrase, _ *nameContext) float64 {
+// measureAdjacentOrigin is 1 when the phrase, or a repetition of it, stands beside a country or a region.
+func measureAdjacentOrigin(p phrase, label *nameContext) float64 {
 	hasOrigin := func(r *row) bool {
 		return r.kind == kindHeading && r.tokens.hasCategory(categoryCountry, categoryRegion)
 	}
-	return toUnit(slices.ContainsFunc(p.listAdjacentRows(), hasOrigin) || slices.ContainsFunc(p.rows, hasOrigin))
+	folded := p.tokens.joinFolded()
+	return toUnit(slices.ContainsFunc(label.phrases, func(other phrase) bool {
+		return other.tokens.joinFolded() == folded && slices.ContainsFunc(slices.Concat(other.rows, other.listAdjacentRows()), hasOrigin)
+	}))
 }
 
 // measureNearbyCountry falls with the distance to the nearest row that names a country.
